@@ -1,0 +1,28 @@
+import { type HealthLog, healthLogSchema } from '@/lib/validators'
+
+import type { RowFormat } from './types'
+
+export function logSeries(log: Pick<HealthLog, 'profileId' | 'type'>): string {
+  return `${log.profileId}/${log.type}`
+}
+
+// Positions in a row are part of the stored format: only append.
+export const logRows: RowFormat<HealthLog> = {
+  prefix: 'l',
+  seriesOf: logSeries,
+  timeOf: (log) => log.at,
+  toRow: (log) => [log.id, log.updatedAt, log.at, log.utcOffsetMin, log.values],
+
+  fromRow([id, updatedAt, at, utcOffsetMin, values], series) {
+    const [profileId, type] = series.split('/')
+    return healthLogSchema.parse({
+      id,
+      profileId,
+      type,
+      at,
+      utcOffsetMin,
+      values,
+      updatedAt,
+    })
+  },
+}
