@@ -1,61 +1,75 @@
-import { z } from 'zod'
+import type { Transaction } from '@/lib/storage/database'
+import type { Measurement } from '@/lib/validators'
 
-import type { Note, Transaction } from '@/lib/storage/database'
-import { idSchema, instantSchema, type Measurement } from '@/lib/validators'
-
+import {
+  changeSettings,
+  HEALTH_SETTINGS,
+  type HealthTask,
+  putTask,
+  queuePage,
+  readerIn,
+  readPages,
+  type SentValue,
+} from './notes'
 import { HEALTH_METRICS, type HealthMetric } from './types'
 
-const taskSchema = z.object({
-  measurementId: idSchema,
-  profileId: idSchema,
-  takenAt: instantSchema,
-  version: z.number(),
-  /** What is still owed, by metric: a value to write, or null to remove the old one. */
-  owed: z.partialRecord(z.enum(HEALTH_METRICS), z.number().nullable()),
-  failures: z.number(),
-})
+// A save rewrites one page, however long the queue is.
+const PAGE_TASKS = 24
 
-const syncSchema = z.object({
-  /** Null while sync is off. */
-  ownerId: idSchema.nullable(),
-  tasks: z.array(taskSchema),
-})
-
-export type HealthTask = z.infer<typeof taskSchema>
-export type HealthSync = z.infer<typeof syncSchema>
-
-export const HEALTH_SYNC: Note<HealthSync> = {
-  name: 'health',
-  schema: syncSchema,
-  initial: { ownerId: null, tasks: [] },
+/** A metric as it stands once the health store has it. Undefined when it was not computed. */
+export function asSent(
+  measurement: Measurement,
+  metric: HealthMetric,
+): SentValue | undefined {
+  const { weightKg, metrics, takenAt, updatedAt: version } = measurement
+  const value = metric === 'weightKg' ? weightKg : metrics[metric]
+  if (value === null) return undefined
+  return { value, takenAt, version, confirmed: true }
 }
 
-function valueOf(of: Measurement, metric: HealthMetric): number | null {
-  return metric === 'weightKg' ? of.weightKg : of.metrics[metric]
+/** A finished task leaves the queue, and the record's flag then stands for what was sent. */
+function sentEarlier(measurement?: Measurement): HealthTask['sent'] {
+  if (!measurement?.syncedToHealth) return {}
+  return Object.fromEntries(
+    HEALTH_METRICS.map((metric) => [metric, asSent(measurement, metric)]),
+  )
 }
 
+export function hasSentAny({ sent }: HealthTask): boolean {
+  return Object.values(sent).some(Boolean)
+}
+
+/** Notes that a measurement was added, changed or deleted, if that concerns the health store. */
 export async function queueForHealth(
   transaction: Transaction,
   before: Measurement | undefined,
   after: Measurement | undefined,
 ): Promise<void> {
-  await transaction.updateNote(HEALTH_SYNC, (sync) => {
-    if (before || after?.profileId !== sync.ownerId) return sync
-    if (after.source === 'demo') return sync
-    const owed = Object.fromEntries(
-      HEALTH_METRICS.map((metric) => [metric, valueOf(after, metric)]).filter(
-        ([, value]) => value !== null,
-      ),
-    )
-    const { id: measurementId, profileId, takenAt, updatedAt: version } = after
-    const task = {
-      measurementId,
-      profileId,
-      takenAt,
-      version,
-      owed,
-      failures: 0,
-    }
-    return { ...sync, tasks: [...sync.tasks, task] }
-  })
+  const measurement = after ?? before
+  if (!measurement || measurement.source === 'demo') return
+  const { id } = measurement
+
+  const read = readerIn(transaction)
+  // The weigh-in matters more than its copy, so an unreadable note must not fail the save.
+  const settings = await read(HEALTH_SETTINGS).catch(() => null)
+  if (!settings) return
+  const { ownerId, pageCount } = settings
+  const pages = await readPages(read, pageCount)
+  const queued = pages.find(({ tasks }) => Object.hasOwn(tasks, id))
+
+  const { profileId, takenAt, updatedAt } = measurement
+  const task: HealthTask = {
+    place: after ? { profileId, takenAt, updatedAt } : null,
+    sent: queued?.tasks[id]?.sent ?? sentEarlier(before),
+  }
+  if (after?.profileId !== ownerId && !hasSentAny(task)) {
+    if (queued) await putTask(transaction, { page: queued.page, id }, null)
+    return
+  }
+
+  const home =
+    queued ?? pages.find(({ tasks }) => Object.keys(tasks).length < PAGE_TASKS)
+  if (!home) await changeSettings(transaction, { pageCount: pageCount + 1 })
+  const page = home?.page ?? queuePage(pageCount)
+  await putTask(transaction, { page, id }, task)
 }

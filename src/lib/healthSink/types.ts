@@ -9,6 +9,8 @@ export interface HealthValue {
   /** Rises with every edit of the measurement. */
   version: number
   takenAt: number
+  /** Entered by hand, not read from a scale. */
+  typedIn: boolean
   metric: HealthMetric
   value: number
 }
@@ -18,6 +20,7 @@ export interface HealthSink {
   store: 'healthConnect' | 'appleHealth'
   /** The metrics that this store has a record type for. */
   metrics: readonly HealthMetric[]
+  /** 'granted' only when every one of those metrics may be written. */
   requestAccess: () => Promise<HealthAccess>
   /** Resolves 'denied' when permission has been withdrawn, and rejects on any other failure. */
   write: (value: HealthValue) => Promise<'done' | 'denied'>
