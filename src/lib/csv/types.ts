@@ -21,6 +21,8 @@ export interface Question {
 
 export interface FileRow extends ManualEntry {
   line: number
+  /** False when the file gives only the day. */
+  hasTime: boolean
   /** The `key` of a `FilePerson`. */
   person: string
 }
@@ -42,13 +44,18 @@ export interface FilePerson {
 export interface FileContents {
   rows: FileRow[]
   skipped: SkippedRow[]
+  /** Rows that keep their weight, but whose body fat could not be read. */
+  withoutFat: SkippedRow[]
   people: FilePerson[]
 }
 
 /** A profile id by `FilePerson.key`. Null leaves the person out; absent is not yet chosen. */
 export type Owners = Record<string, string | null | undefined>
 
-export interface ImportPreview {
+export interface ImportPreview extends Pick<
+  FileContents,
+  'skipped' | 'withoutFat'
+> {
   /** How many weigh-ins the import would add. */
   count: number
   alreadyThere: number
@@ -62,7 +69,6 @@ export interface ImportPreview {
     count: number
     points: { takenAt: number; weightKg: number }[]
   }[]
-  skipped: SkippedRow[]
 }
 
 export type ImportStage =

@@ -1,0 +1,81 @@
+import { isValid } from 'date-fns/isValid'
+import { parse } from 'date-fns/parse'
+
+import { DATE_SPELLINGS, MONTH_NAMES, type Spelling } from './dateSpellings'
+import type { DateOrder } from './types'
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const
+
+/** A date as a file wrote it: gives its local midnight in an order, or null if there is no such day. */
+export type WrittenDay = (order: DateOrder) => Date | null
+
+/** Reads one file's dates, each spelling once, and learns their order as it goes. */
+export interface Calendar {
+  /** Takes folded text. Null when it is a date in no order. */
+  read: (text: string) => WrittenDay | null
+  /** The orders that fit every date so far. */
+  orders: () => readonly DateOrder[]
+}
+
+function monthNamed(word: string): number | undefined {
+  const [month, other] = MONTH_NAMES.filter((names) =>
+    ` ${names}`.includes(` ${word}`),
+  )
+  return month && !other ? MONTH_NAMES.indexOf(month) + 1 : undefined
+}
+
+/** Numbers and month names. Weekdays and words such as "of" fall away. */
+function partsOf(text: string): { shape: string; digits: string }[] {
+  const parts = (text.match(/\d+|[a-zа-я]{3,}/g) ?? []).flatMap((part) => {
+    if (part.length < 3) return [{ shape: 'N', digits: part }]
+    if (/^\d/.test(part)) {
+      return [{ shape: part.length === 4 ? 'Y' : '?', digits: part }]
+    }
+    const month = monthNamed(part)
+    return month ? [{ shape: 'M', digits: String(month) }] : []
+  })
+  // "mar" is also Tuesday in French, Spanish and Italian.
+  return parts.length > 3 && /^mar\b/.test(text) ? parts.slice(1) : parts
+}
+
+function writtenDay(digits: string, spelling: Spelling): WrittenDay {
+  const days: Record<string, Date | null> = {}
+  return (order) => {
+    const format = typeof spelling === 'string' ? spelling : spelling[order]
+    if (!format) return null
+    if (days[format] === undefined) {
+      const day = parse(digits, format, Date.now())
+      // Nearly any 30/12/25 could be year first, but for landing in the future.
+      const isFarFetched = format === 'yy M d' && day.getTime() > Date.now()
+      days[format] = isValid(day) && !isFarFetched ? day : null
+    }
+    return days[format]
+  }
+}
+
+export function createCalendar(): Calendar {
+  const seen = new Map<string, WrittenDay | null>()
+  let orders: readonly DateOrder[] = DATE_ORDERS
+
+  function learn(text: string): WrittenDay | null {
+    const parts = partsOf(text)
+    const spelling = DATE_SPELLINGS[parts.map(({ shape }) => shape).join('')]
+    if (!spelling) return null
+    const day = writtenDay(
+      parts.map(({ digits }) => digits).join(' '),
+      spelling,
+    )
+    const fitting = orders.filter(day)
+    if (fitting.length === 0 && !DATE_ORDERS.some(day)) return null
+    orders = fitting
+    return day
+  }
+
+  return {
+    orders: () => orders,
+    read(text) {
+      if (!seen.has(text)) seen.set(text, learn(text))
+      return seen.get(text) ?? null
+    },
+  }
+}

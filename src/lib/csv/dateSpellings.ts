@@ -1,0 +1,59 @@
+import type { DateOrder } from './types'
+
+export type Spelling = string | Partial<Record<DateOrder, string>>
+
+/**
+ * date-fns formats by a date's shape: `Y` is four digits, `N` one or two, and
+ * `M` a month's name. A shape that does not give its own order has a format for each.
+ */
+export const DATE_SPELLINGS: Record<string, Spelling | undefined> = {
+  YNN: 'yyyy M d',
+  YMN: 'yyyy M d',
+  NMY: 'd M yyyy',
+  MNY: 'M d yyyy',
+  NMN: 'd M yy',
+  MNN: 'M d yy',
+  NNY: { dayFirst: 'd M yyyy', monthFirst: 'M d yyyy' },
+  NNN: { dayFirst: 'd M yy', monthFirst: 'M d yy', yearFirst: 'yy M d' },
+}
+
+/** Folded. Any start of three letters or more counts, if only one month has it. */
+export const MONTH_NAMES = [
+  'january januari janner janvier enero gennaio janeiro stycznia styczen января январь ocak',
+  'february februari fevrier febrero febbraio fevereiro lutego luty февраля февраль subat',
+  'march marz mrz mars marzo marco maart mrt marts maret marca marzec марта',
+  'april avril abril aprile kwietnia kwiecien апреля апрель nisan',
+  'may mai mayo maggio maio mei maja мая маи mayis',
+  'june juni juin junio giugno junho czerwca czerwiec июня июнь haziran',
+  'july juli juillet julio luglio julho lipca lipiec июля июль temmuz',
+  'august augusti augustus aout agosto agustus sierpnia sierpien августа agustos',
+  'september septembre septiembre settembre setembro wrzesnia wrzesien сентября сентябрь eylul',
+  'october oktober octobre octubre ottobre outubro pazdziernika октября октябрь ekim',
+  'november novembre noviembre novembro listopada ноября ноябрь kasim',
+  'december dezember desember decembre diciembre dicembre dezembro grudnia grudzien декабря декабрь aralik',
+]
+
+/** Folded patterns for the two halves of a 12-hour clock. */
+export const BEFORE_NOON = 'a\\.? ?m\\b\\.?|vorm\\.?|上午|早上|凌晨|午前|오전'
+export const AFTER_NOON = 'p\\.? ?m\\b\\.?|nachm\\.?|下午|晚上|午後|오후'
+
+/** Hours ahead of UTC, for the zone names that mean one thing. */
+export const ZONE_HOURS: Record<string, number | undefined> = {
+  z: 0,
+  utc: 0,
+  gmt: 0,
+  cet: 1,
+  cest: 2,
+  eet: 2,
+  eest: 3,
+  jst: 9,
+  aest: 10,
+  aedt: 11,
+  edt: -4,
+  est: -5,
+  cdt: -5,
+  mdt: -6,
+  mst: -7,
+  pdt: -7,
+  pst: -8,
+}

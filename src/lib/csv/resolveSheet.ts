@@ -1,0 +1,162 @@
+import { z } from 'zod'
+
+import { ShownError } from '@/lib/errors'
+import { t } from '@/lib/i18n'
+import { DAY_MS, MINUTE_MS, utcOffsetAt } from '@/lib/time/days'
+import { instantSchema, isWithin, LIMITS } from '@/lib/validators'
+import { round } from '@/utils/numbers'
+import type { OnProgress } from '@/utils/pacer'
+
+import { type Amount, toKg } from './amounts'
+import { excerpt, isBlank } from './cells'
+import { forEachPaced } from './paced'
+import { createRoll } from './people'
+import type { WrittenRow } from './readRow'
+import type { Sheet } from './readSheet'
+import type {
+  Answers,
+  FileContents,
+  FileRow,
+  MassUnit,
+  SkippedRow,
+} from './types'
+
+const MOST_PEOPLE = 100
+const WIDEST_OFFSET_MIN = 14 * 60
+
+const entrySchema = z.object({
+  takenAt: instantSchema,
+  utcOffsetMin: z.number().min(-WIDEST_OFFSET_MIN).max(WIDEST_OFFSET_MIN),
+  weightKg: z.number(),
+})
+
+export const byLine = (a: SkippedRow, b: SkippedRow): number => a.line - b.line
+
+function instantOf(day: Date, { clockMs, offsetMin }: WrittenRow): number {
+  const year = day.getFullYear()
+  const month = day.getMonth()
+  const date = day.getDate()
+  if (clockMs !== null && offsetMin !== null) {
+    return Date.UTC(year, month, date) + clockMs - offsetMin * MINUTE_MS
+  }
+  const local = new Date(
+    year,
+    month,
+    date,
+    0,
+    0,
+    0,
+    clockMs ?? DAY_MS / 2,
+  ).getTime()
+  // A day with no time stands at noon, unless its noon is still to come.
+  return clockMs === null && local > Date.now() ? day.getTime() : local
+}
+
+function fatPctOf(
+  fat: Amount,
+  weightKg: number,
+  unit: MassUnit,
+): number | null {
+  for (const value of fat.values) {
+    // Nobody has under 1 % of fat, so 0.239 is how a spreadsheet stores 23.9 %.
+    const pct =
+      fat.unit === 'percent'
+        ? value * (value < 1 ? 100 : 1)
+        : (100 * toKg(value, fat.unit ?? unit)) / weightKg
+    if (isWithin(pct, LIMITS.bodyFatPct)) return round(pct, 2)
+  }
+  return null
+}
+
+function outOfRange(row: WrittenRow, unit: MassUnit): string {
+  const tenthsPerKg = 10_000 / toKg(1000, unit)
+  const amount = (tenths: number): string =>
+    t(`csv.amount.${unit}`, { value: tenths / 10 })
+  return t('csv.skipped.weightOutOfRange', {
+    value: excerpt(row.weightText),
+    min: amount(Math.ceil(LIMITS.weightKg.min * tenthsPerKg)),
+    max: amount(Math.floor(LIMITS.weightKg.max * tenthsPerKg)),
+  })
+}
+
+/** When and how heavy, or the reason why the row is skipped. */
+function entryOf(
+  row: WrittenRow,
+  day: Date | null,
+  unit: MassUnit,
+): z.infer<typeof entrySchema> | string {
+  // `Date` would read the year 26 as 1926.
+  const takenAt = day && day.getFullYear() > 1900 ? instantOf(day, row) : NaN
+  if (takenAt > Date.now()) {
+    return t('csv.skipped.future', { value: excerpt(row.dateText) })
+  }
+  const { data, error } = entrySchema.safeParse({
+    takenAt,
+    utcOffsetMin: row.homeOffsetMin ?? utcOffsetAt(takenAt),
+    weightKg: row.weights
+      .map((value) => toKg(value, unit))
+      .find((kg) => isWithin(kg, LIMITS.weightKg)),
+  })
+  if (data) return data
+  return error.issues[0]?.path[0] === 'weightKg'
+    ? outOfRange(row, unit)
+    : t('csv.skipped.badDate', { value: excerpt(row.dateText) })
+}
+
+/** A sheet's weigh-ins, once `nextQuestion` has nothing left to ask. */
+export async function resolveSheet(
+  sheet: Sheet,
+  answers: Answers,
+  onProgress?: OnProgress,
+): Promise<FileContents> {
+  // With no question open, a missing answer is one that makes no difference.
+  const asked = sheet.orders.length === 1 ? undefined : answers.dateOrder
+  const order = asked ?? sheet.orders[0] ?? 'dayFirst'
+  const rows: FileRow[] = []
+  const skipped = [...sheet.skipped]
+  const withoutFat: SkippedRow[] = []
+  const roll = createRoll()
+
+  function resolve(row: WrittenRow): void {
+    const { line, fat, fatText } = row
+    const unit = row.unit ?? answers.unit ?? 'kg'
+    const entry = entryOf(row, row.day(order), unit)
+    if (typeof entry === 'string') {
+      skipped.push({ line, reason: entry })
+      return
+    }
+    const { takenAt, utcOffsetMin, weightKg } = entry
+    const reportedFatPct = fat && fatPctOf(fat, weightKg, unit)
+    const wasMeasured = fat
+      ? fat.values.some((value) => value > 0)
+      : !isBlank(fatText)
+    if (wasMeasured && reportedFatPct === null) {
+      const reason = t('csv.badFat', { value: excerpt(fatText) })
+      withoutFat.push({ line, reason })
+    }
+    rows.push({
+      line,
+      takenAt,
+      utcOffsetMin,
+      hasTime: row.clockMs !== null,
+      weightKg,
+      reportedFatPct,
+      person: roll.count(row, entry),
+    })
+  }
+
+  await forEachPaced(sheet.rows, resolve, onProgress)
+  const [first] = skipped.sort(byLine)
+  if (rows.length === 0) {
+    throw new ShownError(
+      first
+        ? t('csv.refused.allSkipped', { ...first })
+        : t('csv.refused.noRows'),
+    )
+  }
+  const people = roll.people()
+  if (people.length > MOST_PEOPLE) {
+    throw new ShownError(t('csv.refused.tooManyPeople', { max: MOST_PEOPLE }))
+  }
+  return { rows, skipped, withoutFat, people }
+}
