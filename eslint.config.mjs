@@ -10,6 +10,67 @@ const STAND_INS = {
   message: 'Production code takes stand-ins from its entry point.',
 }
 
+// Commands and servers. The rest of dev/ is bundled into the development app.
+const NODE_ONLY = [
+  'dev/{bench,checkNative,fuzz,replay,server}/**',
+  'dev/{start,importPreview}.ts',
+  'dev/*.config.{js,ts}',
+  'dev/standIns/headlessServices.ts',
+]
+
+const message = 'Hermes lacks this, so it would fail only on a phone.'
+
+const MISSING_GLOBALS = ['Buffer', 'crypto', 'Worker']
+
+const MISSING_STATICS = {
+  Array: ['fromAsync'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+  globalThis: MISSING_GLOBALS,
+}
+
+const MISSING_METHODS = ['toSorted', 'toBase64', 'toHex']
+
+const hermes = {
+  files: ['index.ts', 'src/**', 'dev/**'],
+  ignores: [...TESTS, ...NODE_ONLY, '**/*.web.{ts,tsx}'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...MISSING_GLOBALS.map((name) => ({ name, message })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...MISSING_METHODS.map((property) => ({ property, message })),
+      { property: 'formatToParts', message: 'Number formats lack it on iOS.' },
+      ...Object.entries(MISSING_STATICS).flatMap(([object, properties]) =>
+        properties.map((property) => ({ object, property, message })),
+      ),
+      {
+        object: 'Intl',
+        allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+        message,
+      },
+    ],
+    'no-restricted-syntax': [
+      'error',
+      { selector: 'ImportDeclaration[source.value=/^node:/]', message },
+      { selector: 'Property[key.name="signDisplay"]', message },
+      {
+        selector:
+          'NewExpression[callee.name="TextDecoder"] > .arguments:first-child:not([value=/^utf-?8$/i])',
+        message: 'On a phone, TextDecoder reads UTF-8 only.',
+      },
+      {
+        selector:
+          'ImportDeclaration[source.value="fflate"] > ImportSpecifier[imported.name=/^(Async.*|g?(un)?zip|(un)?zlib|(de|in)flate|(de)?compress)$/]',
+        message: 'This needs a Worker, which Hermes lacks.',
+      },
+    ],
+  },
+}
+
 function forbidImports(files, ...patterns) {
   return {
     files,
@@ -60,6 +121,7 @@ export default defineConfig([
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
+  hermes,
   forbidImports(['index.ts', 'src/**']),
   forbidImports(['src/lib/**'], layers('stores', 'hooks', 'components', 'app')),
   forbidImports(['src/stores/**'], layers('hooks', 'components', 'app')),
