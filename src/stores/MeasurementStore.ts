@@ -13,6 +13,7 @@ import type { Transaction } from '@/lib/storage/database'
 import type { Table } from '@/lib/storage/table'
 import type { Series } from '@/lib/storage/types'
 import type { Measurement, Reading } from '@/lib/validators'
+import { createPacer } from '@/utils/pacer'
 
 import { defineStore, followDatabase } from './defineStore'
 
@@ -38,7 +39,8 @@ interface MeasurementState {
 const isDemo = ({ source }: Measurement): boolean => source === 'demo'
 
 function hasRecent(records: readonly Measurement[]): boolean {
-  return records.filter((record) => !isDemo(record)).length >= RECENT_COUNT
+  let found = 0
+  return records.some((record) => !isDemo(record) && ++found === RECENT_COUNT)
 }
 
 export const measurementStore = defineStore<MeasurementState>((app, set) => {
@@ -73,8 +75,11 @@ export const measurementStore = defineStore<MeasurementState>((app, set) => {
 
   function removeAll(measurements: readonly Measurement[]): Promise<void> {
     return write(async (transaction) => {
-      for (const each of measurements)
+      const pause = createPacer()
+      for (const each of measurements) {
         await removeMeasurement(transaction, each)
+        await pause()
+      }
     })
   }
 
@@ -114,8 +119,12 @@ export const measurementStore = defineStore<MeasurementState>((app, set) => {
       ),
 
     undoRemove: (measurement) =>
-      write((transaction) => {
+      write(async (transaction) => {
         const owner = profileIn(transaction, measurement.profileId)
+        // A second tap or a restore has brought it back already, perhaps in another month.
+        if (!(await transaction.measurements.isRemoved(measurement))) {
+          return measurement
+        }
         return saveMeasurement(
           transaction,
           composeMeasurement(measurement.id, owner, measurement, measurement),

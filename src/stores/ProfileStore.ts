@@ -94,13 +94,18 @@ export const profileStore = defineStore<ProfileState>((app, set, get) => {
     remove: (id) =>
       database.write(async (transaction) => {
         const { profiles, goals, tombstones } = transaction.core()
+        // Later than all that goes with it, since a merge keeps a profile for any newer record.
+        const updatedAt = Math.max(
+          profileIn(transaction, id).updatedAt,
+          await transaction.measurements.dropProfile(id),
+          await transaction.logs.dropProfile(id),
+          ...goals.map((goal) => (goal.profileId === id ? goal.updatedAt : 0)),
+        )
         transaction.setCore({
-          tombstones: [...tombstones, tombstoneOf(profileIn(transaction, id))],
+          tombstones: [...tombstones, tombstoneOf({ id, updatedAt })],
           profiles: profiles.filter((profile) => profile.id !== id),
           goals: goals.filter((goal) => goal.profileId !== id),
         })
-        await transaction.measurements.dropProfile(id)
-        await transaction.logs.dropProfile(id)
       }),
 
     countRecords: async (ids) => ({

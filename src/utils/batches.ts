@@ -1,6 +1,6 @@
 import { createPacer, type OnProgress } from './pacer'
 
-const BATCH_SIZE = 16
+const BATCH_SIZE = 8
 
 /**
  * Runs an I/O step for every item, a few at a time. It rejects only once the

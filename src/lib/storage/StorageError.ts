@@ -1,7 +1,7 @@
 import { ShownError } from '@/lib/errors'
 import { t } from '@/lib/i18n'
 
-type StorageProblem = 'unreadable' | 'newerFormat' | 'writeFailed'
+type StorageProblem = 'unreadable' | 'newerFormat' | 'writeFailed' | 'tooLarge'
 
 export class StorageError extends ShownError {
   readonly problem: StorageProblem

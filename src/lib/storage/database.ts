@@ -95,34 +95,39 @@ export async function openDatabase(store: KeyValueStore): Promise<Database> {
 
   const write: Database['write'] = async (change, onProgress) => {
     if (erased) throw new StorageError('writeFailed')
-    const staged = new Map<string, unknown>()
+    const staged = new Map<string, { schema: ZodType; value: unknown }>()
+    const stage = <T>({ name, schema }: Note<T>, value: T): void =>
+      void staged.set(name, { schema, value })
+    const latest = <T>({ name }: Note<T>): T =>
+      (staged.has(name) ? staged.get(name)?.value : notes.get(name)) as T
     const drafts = {
       measurements: openDraft(measurements),
       logs: openDraft(logs),
     }
     const transaction: Transaction = {
       ...drafts,
-      core: () => (staged.get(CORE.name) as Core | undefined) ?? core(),
-      setCore(fields) {
-        staged.set(CORE.name, { ...transaction.core(), ...fields })
-      },
-      async updateNote<T>(note: Note<T>, update: (value: T) => T) {
-        const before = staged.has(note.name)
-          ? (staged.get(note.name) as T)
-          : await readNote(note)
+      core: () => latest(CORE),
+      setCore: (fields) => stage(CORE, { ...latest(CORE), ...fields }),
+      async updateNote(note, update) {
+        if (!notes.has(note.name)) await readNote(note)
+        const before = latest(note)
         const after = update(before)
-        if (after !== before) staged.set(note.name, after)
+        if (after !== before) stage(note, after)
         return after
       },
     }
     const result = await change(transaction)
 
     const writes: Writes = new Map()
-    for (const [name, value] of staged) writes.set(name, JSON.stringify(value))
+    for (const [name, { schema, value }] of staged) {
+      // What the next launch would refuse to read must not be written.
+      schema.parse(value)
+      writes.set(name, JSON.stringify(value))
+    }
     for (const draft of Object.values(drafts)) await draft.addWrites(writes)
     await disk.commit(writes, onProgress)
 
-    for (const [name, value] of staged) notes.set(name, value)
+    for (const [name, { value }] of staged) notes.set(name, value)
     for (const draft of Object.values(drafts)) draft.publish()
     announce()
     return result

@@ -16,10 +16,17 @@ const journalSchema = z.array(z.tuple([z.string(), z.string().nullable()]))
 
 /** Named values, changed all or nothing. Commits must not overlap. */
 export interface Disk {
-  names: () => string[]
+  names: (startingWith: string) => string[]
   read: (name: string) => Promise<string | null>
   commit: (writes: Writes, onProgress?: OnProgress) => Promise<void>
   erase: () => Promise<void>
+}
+
+type Step = () => Promise<void>
+
+/** For work that may fail without harm, because the next commit or launch does it again. */
+async function orLater(work: Promise<unknown>): Promise<void> {
+  await work.catch(() => undefined)
 }
 
 function lengthOf(writes: Writes): number {
@@ -54,15 +61,24 @@ export async function openDisk(keys: Keys): Promise<Disk> {
     return new Map(journalSchema.parse(JSON.parse(text ?? '[]')))
   })
 
-  function names(): string[] {
-    const prefix = keyOf('')
-    const stored = keys
-      .list()
-      .filter((key) => key.startsWith(prefix))
-      .map((key) => key.slice(prefix.length))
-    return [...new Set([...stored, ...journal.keys()])].filter(
-      (name) => name !== JOURNAL && journal.get(name) !== null,
+  /** Undoes committing writes that reported failure, and so may or may not have landed. */
+  const rollbacks: Step[] = []
+
+  function names(startingWith: string): string[] {
+    const prefix = keyOf(startingWith)
+    const nameStart = keyOf('').length
+    const found = new Set(
+      keys
+        .list()
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(nameStart)),
     )
+    found.delete(JOURNAL)
+    for (const [name, value] of journal) {
+      if (value === null) found.delete(name)
+      else if (name.startsWith(startingWith)) found.add(name)
+    }
+    return [...found]
   }
 
   async function read(name: string): Promise<string | null> {
@@ -78,29 +94,59 @@ export async function openDisk(keys: Keys): Promise<Disk> {
     }
   }
 
-  async function settleJournal(): Promise<void> {
+  const keepRoot: Step = () => writeRoot(keys, { generation })
+  // Emptied, not removed: iOS rewrites its whole key list when a key comes or goes.
+  const emptyJournal: Step = () => keys.write(keyOf(JOURNAL), '[]')
+
+  /** Makes the disk hold exactly what was acknowledged. Nothing else is written until it does. */
+  async function settle(): Promise<void> {
+    for (const rollBack of rollbacks) await rollBack()
+    rollbacks.length = 0
     if (journal.size === 0) return
     await inBatches([...journal], ([name, value]) =>
       keys.write(keyOf(name), value),
     )
-    await keys.write(keyOf(JOURNAL), null)
+    await emptyJournal()
     journal = new Map()
   }
 
   function sweepOtherGenerations(): Promise<void> {
-    const stale = dataKeys().filter((key) => !key.startsWith(keyOf('')))
+    const live = keyOf('')
+    const stale = keys
+      .list()
+      .filter((key) => !key.startsWith(live) && GENERATION_KEY.test(key))
     return inBatches(stale, (key) => keys.write(key, null))
   }
 
-  /** What is left after the committing write may fail: the next commit or launch does it again. */
-  async function tidy(): Promise<void> {
-    await Promise.allSettled([settleJournal(), sweepOtherGenerations()])
+  const tidy: Step = () => orLater(settle().then(sweepOtherGenerations))
+
+  /** The one write that makes a change count. */
+  async function commitWith(write: Step, rollBack: Step): Promise<void> {
+    try {
+      await write()
+    } catch (error) {
+      rollbacks.push(rollBack)
+      await orLater(settle())
+      throw error
+    }
+  }
+
+  async function commitOneKey(
+    key: string,
+    value: string | null,
+  ): Promise<void> {
+    const before = await keys.read(key)
+    await commitWith(
+      () => keys.write(key, value),
+      () => keys.write(key, before),
+    )
   }
 
   async function commitThroughJournal(writes: Writes): Promise<void> {
-    await keys.write(keyOf(JOURNAL), JSON.stringify([...writes]))
+    const text = JSON.stringify([...writes])
+    await commitWith(() => keys.write(keyOf(JOURNAL), text), emptyJournal)
     journal = writes
-    await tidy()
+    await orLater(settle())
   }
 
   async function commitAsNewGeneration(
@@ -109,7 +155,7 @@ export async function openDisk(keys: Keys): Promise<Disk> {
   ): Promise<void> {
     await sweepOtherGenerations()
     const next = generation + 1
-    const kept = [...new Set([...names(), ...writes.keys()])].filter(
+    const kept = [...new Set([...names(''), ...writes.keys()])].filter(
       (name) => writes.get(name) !== null,
     )
     try {
@@ -119,7 +165,7 @@ export async function openDisk(keys: Keys): Promise<Disk> {
           keys.write(keyOf(name, next), writes.get(name) ?? (await read(name))),
         onProgress,
       )
-      await writeRoot(keys, { generation: next })
+      await commitWith(() => writeRoot(keys, { generation: next }), keepRoot)
       generation = next
     } finally {
       await tidy()
@@ -135,21 +181,21 @@ export async function openDisk(keys: Keys): Promise<Disk> {
     async commit(writes, onProgress) {
       const [first] = writes
       if (!first) return
+      await settle()
       if (!root) {
-        await writeRoot(keys, { generation })
+        await keepRoot()
         root = { generation }
       }
-      // Replayed later, an unsettled journal would undo this change.
-      await settleJournal()
-      if (writes.size === 1) return keys.write(keyOf(first[0]), first[1])
+      if (writes.size === 1) return commitOneKey(keyOf(first[0]), first[1])
       return lengthOf(writes) <= JOURNAL_MAX_CHARS
         ? commitThroughJournal(writes)
         : commitAsNewGeneration(writes, onProgress)
     },
 
     async erase() {
-      await writeRoot(keys, { generation, erasing: true })
-      await Promise.allSettled([finishErasing()])
+      const erasing = { generation, erasing: true }
+      await commitWith(() => writeRoot(keys, erasing), keepRoot)
+      await orLater(finishErasing())
     },
   }
 }

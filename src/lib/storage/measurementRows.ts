@@ -1,6 +1,9 @@
 import { type Measurement, measurementSchema } from '@/lib/validators'
 
+import { compiled } from './compiled'
 import type { RowFormat } from './types'
+
+const schema = compiled(measurementSchema)
 
 // Positions in a row and in these lists are part of the stored format: only append.
 const SOURCES = ['scale', 'manual', 'demo']
@@ -11,6 +14,7 @@ const FLAGS = [false, true]
 
 export const measurementRows: RowFormat<Measurement> = {
   prefix: 'm',
+  schema,
   seriesOf: (measurement) => measurement.profileId,
   timeOf: (measurement) => measurement.takenAt,
 
@@ -51,7 +55,7 @@ export const measurementRows: RowFormat<Measurement> = {
   },
 
   fromRow: (row, profileId) =>
-    measurementSchema.parse({
+    schema.parse({
       profileId,
       id: row[0],
       updatedAt: row[1],

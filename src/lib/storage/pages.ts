@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 import { tombstoneSchema } from '@/lib/validators'
 
-import { isLive } from './entries'
+import { changedAt, isLive } from './entries'
 import type { Entry, RowFormat, StoredRecord } from './types'
 
 /** The entries stored under one key, by id. */
@@ -26,21 +26,31 @@ export function seriesOfMonth(monthName: string): string {
   return monthName.slice(monthName.indexOf('/') + 1, monthName.lastIndexOf('/'))
 }
 
+export function profileOfMonth(monthName: string): string {
+  return monthName.split('/')[1] ?? ''
+}
+
+export function pageNameOf(monthName: string, number: number): string {
+  return number === 0 ? monthName : `${monthName}.${number}`
+}
+
 export function monthOfPage(pageName: string): string {
   const dot = pageName.indexOf('.')
   return dot < 0 ? pageName : pageName.slice(0, dot)
 }
 
-export function unusedPageName<T>(monthName: string, month: Month<T>): string {
-  let name = monthName
-  for (let number = 1; month.has(name); number++) {
-    name = `${monthName}.${number}`
+/** A record restored while its page was unreadable is on two pages: the later change counts. */
+export function entriesOf<T extends StoredRecord>(month: Month<T>): Entry<T>[] {
+  const [first, ...others] = month.values()
+  if (others.length === 0) return [...(first?.values() ?? [])]
+  const entries: Page<T> = new Map(first)
+  for (const page of others) {
+    page?.forEach((entry, id) => {
+      const twin = entries.get(id)
+      if (!twin || changedAt(entry) > changedAt(twin)) entries.set(id, entry)
+    })
   }
-  return name
-}
-
-export function entriesOf<T>(month: Month<T>): Entry<T>[] {
-  return [...month.values()].flatMap((page) => [...(page?.values() ?? [])])
+  return [...entries.values()]
 }
 
 /** A tombstone is the only row with two fields. */

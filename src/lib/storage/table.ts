@@ -1,4 +1,5 @@
 import { inBatches } from '@/utils/batches'
+import type { OnProgress } from '@/utils/pacer'
 
 import type { Disk } from './disk'
 import { isLive } from './entries'
@@ -26,12 +27,12 @@ export interface Table<T extends StoredRecord> {
     isEnough?: (records: readonly T[]) => boolean,
   ) => Promise<readonly T[]>
   /** Every entry of every series, tombstones included. */
-  loadAll: () => Promise<Filed<T>>
+  loadAll: (onProgress?: OnProgress) => Promise<Filed<T>>
   loadMonth: (monthName: string) => Promise<Month<T>>
   monthsOf: (profileId: string) => string[]
   hasUnreadablePages: () => boolean
-  /** Takes in months that have just been committed. */
-  accept: (months: Map<string, Month<T>>) => void
+  /** Takes in a month that has just been committed. */
+  accept: (monthName: string, month: Month<T>) => void
 }
 
 interface MonthSlot<T> {
@@ -47,31 +48,29 @@ export function openTable<T extends StoredRecord>(
   format: RowFormat<T>,
   onLoad: () => void,
 ): Table<T> {
-  const slotsBySeries = new Map<string, Map<string, MonthSlot<T>>>()
+  const slots = new Map<string, MonthSlot<T>>()
+  const monthsBySeries = new Map<string, string[]>()
   const views = new Map<string, Series<T>>()
   const unreadable = new Set<string>()
 
   function slotOf(monthName: string): MonthSlot<T> {
+    const known = slots.get(monthName)
+    if (known) return known
+    const slot: MonthSlot<T> = { pageNames: [] }
     const series = seriesOfMonth(monthName)
-    const slots = slotsBySeries.get(series) ?? new Map<string, MonthSlot<T>>()
-    const slot = slots.get(monthName) ?? { pageNames: [] }
-    slotsBySeries.set(series, slots.set(monthName, slot))
+    const monthNames = monthsBySeries.get(series) ?? []
+    monthNames.push(monthName)
+    monthsBySeries.set(series, monthNames)
+    slots.set(monthName, slot)
     return slot
   }
 
-  for (const name of disk.names()) {
-    if (name.startsWith(`${format.prefix}/`)) {
-      slotOf(monthOfPage(name)).pageNames.push(name)
-    }
+  for (const name of disk.names(`${format.prefix}/`)) {
+    slotOf(monthOfPage(name)).pageNames.push(name)
   }
 
-  function newestFirst(series: string): [string, MonthSlot<T>][] {
-    const slots = [...(slotsBySeries.get(series) ?? [])]
-    return slots.sort(([a], [b]) => (a < b ? 1 : -1))
-  }
-
-  function monthNames(): string[] {
-    return [...slotsBySeries.values()].flatMap((slots) => [...slots.keys()])
+  function newestFirst(series: string): string[] {
+    return [...(monthsBySeries.get(series)?.sort() ?? [])].reverse()
   }
 
   function keep(monthName: string, month: Month<T>): Month<T> {
@@ -94,6 +93,8 @@ export function openTable<T extends StoredRecord>(
 
   async function loadMonth(monthName: string): Promise<Month<T>> {
     const slot = slotOf(monthName)
+    // A new month is known at once: left unread, it would hide every older one.
+    if (slot.pageNames.length === 0) slot.month ??= new Map()
     if (slot.month) return slot.month
     slot.loading ??= Promise.all(slot.pageNames.map(readPage)).then((pages) =>
       keep(monthName, new Map(pages)),
@@ -102,16 +103,17 @@ export function openTable<T extends StoredRecord>(
   }
 
   function buildView(name: string): Series<T> {
-    const slots = newestFirst(name)
+    const monthNames = newestFirst(name)
     const months: T[][] = []
-    for (const [, slot] of slots) {
+    for (const monthName of monthNames) {
+      const slot = slotOf(monthName)
       if (!slot.month) break
       slot.records ??= entriesOf(slot.month)
         .filter(isLive)
         .sort((a, b) => format.timeOf(a) - format.timeOf(b))
       months.push(slot.records)
     }
-    const complete = months.length === slots.length
+    const complete = months.length === monthNames.length
     return { records: ([] as T[]).concat(...months.reverse()), complete }
   }
 
@@ -127,36 +129,34 @@ export function openTable<T extends StoredRecord>(
     loadMonth,
 
     async load(name, isEnough) {
-      const unread = newestFirst(name)
-        .filter(([, slot]) => !slot.month)
-        .map(([monthName]) => monthName)
       // Doubling keeps a short look short, and a long one to a few rounds.
-      for (let count = isEnough ? 1 : Infinity; unread.length > 0; count *= 2) {
-        if (isEnough?.(series(name).records)) break
-        await inBatches(unread.splice(0, count), loadMonth)
+      for (let count = isEnough ? 1 : Infinity; ; count *= 2) {
+        const { records, complete } = series(name)
+        if (complete || isEnough?.(records)) break
+        const unread = newestFirst(name).filter((each) => !slotOf(each).month)
+        await inBatches(unread.slice(0, count), loadMonth)
       }
       onLoad()
       return series(name).records
     },
 
-    async loadAll() {
+    async loadAll(onProgress) {
       const filed: Filed<T> = new Map()
-      await inBatches(monthNames(), async (name) =>
-        filed.set(name, entriesOf(await loadMonth(name))),
-      )
+      const add = async (name: string): Promise<void> => {
+        const entries = entriesOf(await loadMonth(name))
+        if (entries.length > 0) filed.set(name, entries)
+      }
+      await inBatches([...slots.keys()], add, onProgress)
       onLoad()
       return filed
     },
 
     monthsOf: (profileId) =>
-      monthNames().filter((name) =>
+      [...slots.keys()].filter((name) =>
         name.startsWith(`${format.prefix}/${profileId}/`),
       ),
 
     hasUnreadablePages: () => unreadable.size > 0,
-
-    accept(months) {
-      for (const [name, month] of months) keep(name, month)
-    },
+    accept: keep,
   }
 }

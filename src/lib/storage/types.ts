@@ -1,3 +1,5 @@
+import type { ZodType } from 'zod'
+
 import type { Tombstone } from '@/lib/validators'
 
 /** The part of AsyncStorage that the app uses. Only a write of one key is taken to be atomic. */
@@ -19,6 +21,7 @@ export type Entry<T> = T | Tombstone
 export interface RowFormat<T extends StoredRecord> {
   /** The first segment of this kind's keys. */
   prefix: string
+  schema: ZodType<T>
   /** The list that a record belongs to. It starts with the profile's id. */
   seriesOf: (record: T) => string
   timeOf: (record: T) => number

@@ -5,6 +5,7 @@ export const storage = {
     'These records were saved by a newer version of Kinweigh. Update the app to open them.',
   writeFailed:
     'Could not save. Check that this phone has free space, then try again.',
+  tooLarge: 'This is more than Kinweigh can store. Nothing was changed.',
   profileGone: 'This profile was deleted.',
   measurementGone: 'This weigh-in was deleted',
 }
