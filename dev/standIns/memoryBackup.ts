@@ -1,10 +1,13 @@
-import { z } from 'zod'
+import type { z } from 'zod'
 
 import { BackupApiError } from '@/lib/backup/BackupApiError'
 import type { BackupApi, StoredBackup } from '@/lib/backup/types'
 import { t } from '@/lib/i18n'
 
-import { isGzip } from '../../server/src/backups/isGzip'
+import {
+  codeRequestSchema,
+  signInRequestSchema,
+} from '../../server/src/auth/requests'
 import { LIMITS } from '../../server/src/limits'
 import { MESSAGES } from '../../server/src/messages'
 
@@ -37,13 +40,16 @@ function randomDigits(count: number): string {
   return String(Math.floor(Math.random() * 10 ** count)).padStart(count, '0')
 }
 
-function readAddress(typed: string): string {
-  const email = z.email().safeParse(typed.trim().toLowerCase())
-  if (!email.success) throw new BackupApiError('refused', MESSAGES.badEmail)
-  return email.data
+function readRequest<T>(schema: z.ZodType<T>, body: T): T {
+  const { data, error } = schema.safeParse(body)
+  if (!error) return data
+  throw new BackupApiError(
+    'refused',
+    error.issues[0]?.message ?? MESSAGES.badJson,
+  )
 }
 
-/** The backup server's rules without a server. It has no rate limits. */
+/** The backup server's rules without a server. It has no rate limits, and knows gzip by its first bytes. */
 export function createMemoryBackup({
   onCode,
 }: MemoryBackupOptions = {}): MemoryBackup {
@@ -69,22 +75,25 @@ export function createMemoryBackup({
 
     async requestCode(typed) {
       connect()
-      const email = readAddress(typed)
+      const { email } = readRequest(codeRequestSchema, { email: typed })
       const code = randomDigits(LIMITS.codeDigits)
       const expiresAt = Date.now() + LIMITS.codeLifeSeconds * 1000
       codes.set(email, { code, expiresAt, tries: 0 })
       onCode?.(code, email)
     },
 
-    async signIn(typed, code) {
+    async signIn(typedEmail, typedCode) {
       connect()
-      const email = readAddress(typed)
+      const { email, code } = readRequest(signInRequestSchema, {
+        email: typedEmail,
+        code: typedCode,
+      })
       const pending = codes.get(email)
       const isRight =
         pending !== undefined &&
         pending.expiresAt > Date.now() &&
         pending.tries++ < LIMITS.codeTries &&
-        pending.code === code.replace(/\s/g, '')
+        pending.code === code
       if (!isRight) throw new BackupApiError('refused', MESSAGES.wrongCode)
       codes.delete(email)
 
@@ -108,7 +117,8 @@ export function createMemoryBackup({
       const account = accountOf(token)
       if (bytes.length > LIMITS.backupBytes)
         throw new BackupApiError('refused', MESSAGES.backupTooLarge)
-      if (!isGzip(bytes)) throw new BackupApiError('refused', MESSAGES.notGzip)
+      if (bytes[0] !== 0x1f || bytes[1] !== 0x8b)
+        throw new BackupApiError('refused', MESSAGES.notGzip)
       // Naming a backup when there is none is stale too, as on the server.
       if (replaces !== (account.backup?.etag ?? null))
         throw new BackupApiError('stale', MESSAGES.staleBackup)

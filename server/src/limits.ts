@@ -10,6 +10,7 @@ export const LIMITS = {
   codeTries: 5,
   tokenLifeSeconds: 90 * DAY,
   backupBytes: 32 * MEGABYTE,
+  inflatedBytes: 512 * MEGABYTE,
   jsonBytes: 4096,
 }
 

@@ -10,9 +10,10 @@ export const MESSAGES = {
   mailFailed:
     'The code could not be sent. Check the address, or try again later.',
   noBackup: 'This account has no backup yet.',
-  notGzip: 'The backup is not a gzip file. Nothing was changed.',
+  notGzip: 'The backup is damaged or not a gzip file. Nothing was changed.',
   cutOff: 'The upload was cut off. Nothing was changed.',
   backupTooLarge: `The backup is larger than the limit of ${LIMITS.backupBytes / MEGABYTE} MB.`,
+  inflatesTooFar: `The backup unpacks to more than the limit of ${LIMITS.inflatedBytes / MEGABYTE} MB.`,
   staleBackup:
     'The backup has changed since this phone last saw it. Nothing was replaced.',
   badJson: 'The request must be a JSON object.',

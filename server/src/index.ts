@@ -1,0 +1,4 @@
+import { createSmtpMailer } from './mail/smtpMailer'
+import { runServer } from './runServer'
+
+await runServer(process.env, createSmtpMailer)
