@@ -82,6 +82,7 @@ export const healthSyncStore = defineStore<HealthSyncState>((app, set, get) => {
     const settings = await database.readNote(HEALTH_SETTINGS).catch(() => null)
     if (!settings) set({ problem: 'unreadable' })
     else if (settings.withdrawn) set({ problem: 'withdrawn' })
+    else if (get().problem === 'unreadable') set({ problem: null })
 
     const { profiles } = database.core()
     const owner = profiles.find(({ id }) => id === settings?.ownerId)
@@ -149,7 +150,8 @@ export const healthSyncStore = defineStore<HealthSyncState>((app, set, get) => {
 
   app.onClose(database.subscribe(() => void flush()))
   app.onClose(() => (closed = true))
-  void flush()
+  // Shows the stored choice, whether or not `resume` has been called yet.
+  if (sink) refresh(sink).catch(() => undefined)
 
   return {
     store: sink?.store ?? null,

@@ -81,10 +81,11 @@ async function beginStep(
   }
   if (steps.length > 0 || isDormant(sink, task, ownerId)) return step
 
-  await putTask(transaction, slot, null)
   const inDoubt = Object.values(task.sent).some(
     (sent) => sent?.confirmed === false,
   )
+  // Without the flag, only a dormant task keeps a later edit from sending it all again.
+  await putTask(transaction, slot, inDoubt ? { ...task, place: null } : null)
   if (measurement && !inDoubt) await markSynced(transaction, measurement)
   return undefined
 }

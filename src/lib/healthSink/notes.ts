@@ -23,7 +23,7 @@ const sentSchema = z.object({
 })
 
 const taskSchema = z.object({
-  /** Where the measurement is filed. Null once it is deleted. */
+  /** Where the measurement is filed. Null when there is nothing more to write, as after a delete. */
   place: z
     .object({
       profileId: idSchema,
@@ -32,7 +32,7 @@ const taskSchema = z.object({
     })
     .nullable(),
   /** What the health store holds for it. What is owed is the difference from the record. */
-  sent: z.partialRecord(z.enum(HEALTH_METRICS), sentSchema),
+  sent: z.partialRecord(z.enum(HEALTH_METRICS), sentSchema.optional()),
 })
 
 /** Tasks by measurement id. */
