@@ -29,8 +29,11 @@ if (process.env.DATABASE_URL) {
   )
 }
 
-concurrently(commands, { killOthersOn: ['success', 'failure'] }).result.catch(
-  () => {
-    process.exitCode = 1
-  },
-)
+// Expo takes Ctrl-C as a key and exits, so whichever ends first ends the other.
+const { result } = concurrently(commands, {
+  killOthersOn: ['success', 'failure'],
+  successCondition: 'first',
+})
+result.catch(() => {
+  process.exitCode = 1
+})
