@@ -13,8 +13,9 @@ import {
   type SentValue,
   type Slot,
 } from './notes'
+import { asSent } from './queue'
 import { isDormant, stepsOwed, type Step } from './steps'
-import type { HealthMetric, HealthSink } from './types'
+import { HEALTH_METRICS, type HealthMetric, type HealthSink } from './types'
 
 // Removing a record that the user has already deleted there fails every time.
 const REMOVAL_TRIES = 5
@@ -38,12 +39,23 @@ function withSent(task: HealthTask, step: Step, value?: SentValue): HealthTask {
   return { ...task, sent: { ...task.sent, [step.metric]: value } }
 }
 
-/** Not an edit: `updatedAt` stays, so a restore still lets a real edit win. */
-function markSynced(
+async function closeTask(
   transaction: Transaction,
-  measurement: Measurement,
+  slot: Slot,
+  task: HealthTask,
+  measurement: Measurement | undefined,
 ): Promise<void> {
-  return transaction.measurements.file(
+  if (!measurement) return putTask(transaction, slot, null)
+  const sent = HEALTH_METRICS.filter((metric) => task.sent[metric])
+  const inDoubt = sent.some((metric) => !task.sent[metric]?.confirmed)
+  const leftBehind = sent.some((metric) => !asSent(measurement, metric))
+  // The flag can tell neither of these, so the task stays dormant to prevent a second copy.
+  const dormant = inDoubt || leftBehind ? { ...task, place: null } : null
+  await putTask(transaction, slot, dormant)
+  if (inDoubt) return
+
+  // Filed, not saved: `updatedAt` stays, so a restore still lets a real edit win.
+  await transaction.measurements.file(
     monthNameOf(measurementRows, measurement),
     [{ ...measurement, syncedToHealth: true }],
   )
@@ -81,12 +93,7 @@ async function beginStep(
   }
   if (steps.length > 0 || isDormant(sink, task, ownerId)) return step
 
-  const inDoubt = Object.values(task.sent).some(
-    (sent) => sent?.confirmed === false,
-  )
-  // Without the flag, only a dormant task keeps a later edit from sending it all again.
-  await putTask(transaction, slot, inDoubt ? { ...task, place: null } : null)
-  if (measurement && !inDoubt) await markSynced(transaction, measurement)
+  await closeTask(transaction, slot, task, measurement)
   return undefined
 }
 

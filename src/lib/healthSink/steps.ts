@@ -46,8 +46,8 @@ export function stepsOwed(
 }
 
 /**
- * The task of a deleted or moved measurement whose values cannot be removed.
- * It owes nothing, and is kept so that an undo or a move back sends no second copy.
+ * A task that only remembers values which cannot be removed.
+ * It owes nothing, and is kept so that an undo, a move back or an edit sends no second copy.
  */
 export function isDormant(
   sink: HealthSink,

@@ -73,6 +73,14 @@ describe('Apple Health', () => {
     expect(phone.held('bodyFatPct')).toEqual([28, 27])
   })
 
+  test('a body fat that is cleared and typed again makes no second copy', async () => {
+    const phone = await syncedPhone('appleHealth')
+    const saved = await phone.weigh(TYPED)
+    await phone.after(phone.records().edit(saved, { reportedFatPct: null }))
+    await phone.after(phone.records().edit(saved, { reportedFatPct: 28 }))
+    expect(phone.held('bodyFatPct')).toEqual([28])
+  })
+
   test('an edit during a write is kept, and repeats nothing', async () => {
     const phone = await syncedPhone('appleHealth')
     const release = phone.stall()
