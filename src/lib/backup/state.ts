@@ -48,6 +48,8 @@ export interface BackupState {
   /** From 0 to 1 while the busy task is a long one, else null. */
   progress: number | null
   failure: { task: BackupTask; message: string } | null
+  /** Set after a backup that had to leave out records which this phone cannot read. */
+  notice: string | null
   /** Set by the two preview actions, until `restore` or `dismiss`. */
   preview: RestorePreview | null
 
@@ -72,6 +74,6 @@ export interface BackupState {
 
   /** Runs the failed action again. */
   retry: Action
-  /** Clears the preview and the failure. */
+  /** Clears the preview, the failure and the notice. */
   dismiss: () => void
 }
