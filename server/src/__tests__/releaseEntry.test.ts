@@ -9,8 +9,8 @@ import {
   signIn,
   upload,
 } from '../../../test/server/calls'
-import { startInbox } from '../../../test/server/inbox'
 import { MESSAGES } from '../messages'
+import { startInbox } from './inbox'
 
 const ENTRY = 'server/src/index.ts'
 
