@@ -1,9 +1,9 @@
 import { type HealthLog, healthLogSchema } from '@/lib/validators'
 
-import { compiled } from './compiled'
+import { storedSchema } from './storedSchema'
 import type { RowFormat } from './types'
 
-const schema = compiled(healthLogSchema)
+const schema = storedSchema(healthLogSchema)
 
 export function logSeries(log: Pick<HealthLog, 'profileId' | 'type'>): string {
   return `${log.profileId}/${log.type}`

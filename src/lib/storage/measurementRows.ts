@@ -1,9 +1,9 @@
 import { type Measurement, measurementSchema } from '@/lib/validators'
 
-import { compiled } from './compiled'
+import { storedSchema } from './storedSchema'
 import type { RowFormat } from './types'
 
-const schema = compiled(measurementSchema)
+const schema = storedSchema(measurementSchema)
 
 // Positions in a row and in these lists are part of the stored format: only append.
 const SOURCES = ['scale', 'manual', 'demo']
