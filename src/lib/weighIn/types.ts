@@ -1,3 +1,4 @@
+import type { ScaleEvent } from '@/lib/scale/types'
 import type { Measurement, Reading } from '@/lib/validators'
 
 /** A locked reading that is not yet a measurement. `id` is the one that it will be saved under. */
@@ -43,7 +44,7 @@ export interface WeighInView {
   sheet: Sheet | null
   /** "Who was this?", oldest first. One with an owner is there because its save failed. */
   unclaimed: HeldReading[]
-  /** `opensReport` is false when the person had left, or the scale corrected a saved record. */
+  /** `opensReport` is false when the screen was left, or the next person is on the scale. */
   lastSaved: { measurement: Measurement; opensReport: boolean } | null
 }
 
@@ -52,6 +53,8 @@ export interface WeighInActions {
   /** At launch, before the first screen: reads the paired scale and what a killed app left. */
   recover: () => Promise<void>
   setListening: (listening: boolean) => void
+  /** For a result that was heard by another route, as during a recording. */
+  hear: (event: ScaleEvent) => void
   /** "Save now" and "Try again". */
   saveNow: () => void
   /** A chip or a chooser row: saves for that person. */
