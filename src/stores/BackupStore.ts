@@ -9,7 +9,6 @@ import { t } from '@/lib/i18n'
 import { round } from '@/utils/numbers'
 
 import { defineStore } from './defineStore'
-import { measurementStore } from './MeasurementStore'
 
 /** Resolves false if there turned out to be nothing to do. */
 type Work = () => Promise<void | false>
@@ -17,7 +16,6 @@ type Work = () => Promise<void | false>
 export const backupStore = defineStore<BackupState>((app, set, get) => {
   const { database, services } = app
   const account = openAccount(database, services)
-  const { loadRecent } = measurementStore(app).getState()
   let previewed: Restorable | null = null
   let failedWork: Work | null = null
 
@@ -114,7 +112,6 @@ export const backupStore = defineStore<BackupState>((app, set, get) => {
     backUp: () =>
       run('backUp', async () => {
         await backUp(database, account.connection(), showProgress)
-        await loadRecent()
         noteIfIncomplete()
       }),
 
@@ -145,7 +142,6 @@ export const backupStore = defineStore<BackupState>((app, set, get) => {
       if (!backup) return false
       return run('restore', async () => {
         await restore(database, backup, !!options?.bringBack, showProgress)
-        await loadRecent()
         dropPreview()
       })
     },
