@@ -1,4 +1,3 @@
-import { stretch } from '@/lib/csv/paced'
 import { matchPeople } from '@/lib/csv/people'
 import { type ImportPlan, planImport } from '@/lib/csv/planImport'
 import { nextQuestion } from '@/lib/csv/questions'
@@ -13,7 +12,7 @@ import type {
 } from '@/lib/csv/types'
 import { messageFor } from '@/lib/errors'
 import type { Measurement } from '@/lib/validators'
-import type { OnProgress } from '@/utils/pacer'
+import { type OnProgress, stretch } from '@/utils/pacer'
 
 import { defineStore } from './defineStore'
 import { measurementStore } from './MeasurementStore'

@@ -19,3 +19,12 @@ export function createPacer(): () => Promise<void> | undefined {
     )
   }
 }
+
+/** Reports one part of a job as the stretch from `from` to `to` of the whole. */
+export function stretch(
+  onProgress: OnProgress,
+  from: number,
+  to: number,
+): OnProgress {
+  return (fraction) => onProgress(from + fraction * (to - from))
+}

@@ -30,6 +30,8 @@ const unitWords = dictionary<Unit>({
 const AMOUNT = /^([-+]?[\d.,]+(?:['’ ]\d{3}[\d.,]*)*)(?:e([-+]?\d+))?(\D*)$/
 const STONE_AND_POUNDS =
   /^(\d{1,2}) ?(st[a-z]*[.:+, ]*|[-: ])(\d{1,2}(?:[.,]\d+)?) ?(lbs?|pounds?|st(?:\W?lbs?)?)?\.?$/
+/** Fitdays writes the healthy range after a value: 73.4(54.7-73.7)kg. */
+const RANGE = /\([\d.,]+[-~][\d.,]+\)/
 const LONGEST_AMOUNT = 40
 
 export interface Amount {
@@ -62,7 +64,7 @@ function readStoneAndPounds(text: string, stated?: Unit): Amount | null {
 
 /** A number with the unit beside it, or else the `stated` one. Null for anything else. */
 export function readAmount(cell: string, stated?: Unit): Amount | null {
-  const text = fold(cell)
+  const text = fold(cell).replace(RANGE, '')
   if (text.length > LONGEST_AMOUNT) return null
   const match = AMOUNT.exec(text)
   if (!match) return readStoneAndPounds(text, stated)

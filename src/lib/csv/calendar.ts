@@ -1,5 +1,6 @@
+import { isFuture } from 'date-fns/isFuture'
 import { isValid } from 'date-fns/isValid'
-import { parse } from 'date-fns/parse'
+import { parseISO } from 'date-fns/parseISO'
 
 import { DATE_SPELLINGS, MONTH_NAMES, type Spelling } from './dateSpellings'
 import type { DateOrder } from './types'
@@ -18,8 +19,9 @@ export interface Calendar {
 }
 
 function monthNamed(word: string): number | undefined {
-  const [month, other] = MONTH_NAMES.filter((names) =>
-    ` ${names}`.includes(` ${word}`),
+  const later = ` ${word}`
+  const [month, other] = MONTH_NAMES.filter(
+    (names) => names.startsWith(word) || names.includes(later),
   )
   return month && !other ? MONTH_NAMES.indexOf(month) + 1 : undefined
 }
@@ -38,18 +40,28 @@ function partsOf(text: string): { shape: string; digits: string }[] {
   return parts.length > 3 && /^mar\b/.test(text) ? parts.slice(1) : parts
 }
 
-function writtenDay(digits: string, spelling: Spelling): WrittenDay {
+/** Through ISO text, which date-fns reads many times faster than a format of ours. */
+function dayFrom(numbers: readonly string[], fields: string): Date | null {
+  const field = (name: string): string =>
+    (numbers[fields.indexOf(name)] ?? '').padStart(2, '0')
+  const year = field('y')
+  const century = year.length > 2 ? '' : year < '70' ? '20' : '19'
+  const day = parseISO(`${century}${year}-${field('m')}-${field('d')}`)
+  // Nearly any 30/12/25 could be year first, but for landing in the future.
+  const isFarFetched = century && fields === 'ymd' && isFuture(day)
+  return isValid(day) && !isFarFetched ? day : null
+}
+
+function writtenDay(
+  numbers: readonly string[],
+  spelling: Spelling,
+): WrittenDay {
   const days: Record<string, Date | null> = {}
   return (order) => {
-    const format = typeof spelling === 'string' ? spelling : spelling[order]
-    if (!format) return null
-    if (days[format] === undefined) {
-      const day = parse(digits, format, Date.now())
-      // Nearly any 30/12/25 could be year first, but for landing in the future.
-      const isFarFetched = format === 'yy M d' && day.getTime() > Date.now()
-      days[format] = isValid(day) && !isFarFetched ? day : null
-    }
-    return days[format]
+    const fields = typeof spelling === 'string' ? spelling : spelling[order]
+    if (!fields) return null
+    if (days[fields] === undefined) days[fields] = dayFrom(numbers, fields)
+    return days[fields]
   }
 }
 
@@ -62,7 +74,7 @@ export function createCalendar(): Calendar {
     const spelling = DATE_SPELLINGS[parts.map(({ shape }) => shape).join('')]
     if (!spelling) return null
     const day = writtenDay(
-      parts.map(({ digits }) => digits).join(' '),
+      parts.map(({ digits }) => digits),
       spelling,
     )
     const fitting = orders.filter(day)

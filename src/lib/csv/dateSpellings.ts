@@ -3,18 +3,18 @@ import type { DateOrder } from './types'
 export type Spelling = string | Partial<Record<DateOrder, string>>
 
 /**
- * date-fns formats by a date's shape: `Y` is four digits, `N` one or two, and
- * `M` a month's name. A shape that does not give its own order has a format for each.
+ * The order of day, month and year by a date's shape: `Y` is four digits, `N`
+ * one or two, and `M` a month's name. Some shapes leave the order open.
  */
 export const DATE_SPELLINGS: Record<string, Spelling | undefined> = {
-  YNN: 'yyyy M d',
-  YMN: 'yyyy M d',
-  NMY: 'd M yyyy',
-  MNY: 'M d yyyy',
-  NMN: 'd M yy',
-  MNN: 'M d yy',
-  NNY: { dayFirst: 'd M yyyy', monthFirst: 'M d yyyy' },
-  NNN: { dayFirst: 'd M yy', monthFirst: 'M d yy', yearFirst: 'yy M d' },
+  YNN: 'ymd',
+  YMN: 'ymd',
+  NMY: 'dmy',
+  MNY: 'mdy',
+  NMN: 'dmy',
+  MNN: 'mdy',
+  NNY: { dayFirst: 'dmy', monthFirst: 'mdy' },
+  NNN: { dayFirst: 'dmy', monthFirst: 'mdy', yearFirst: 'ymd' },
 }
 
 /** Folded. Any start of three letters or more counts, if only one month has it. */
@@ -34,8 +34,10 @@ export const MONTH_NAMES = [
 ]
 
 /** Folded patterns for the two halves of a 12-hour clock. */
-export const BEFORE_NOON = 'a\\.? ?m\\b\\.?|vorm\\.?|上午|早上|凌晨|午前|오전'
-export const AFTER_NOON = 'p\\.? ?m\\b\\.?|nachm\\.?|下午|晚上|午後|오후'
+export const BEFORE_NOON =
+  'a\\.? ?m\\b\\.?|vorm\\.?|oo\\b|π\\.?μ|ص|上午|早上|凌晨|午前|오전'
+export const AFTER_NOON =
+  'p\\.? ?m\\b\\.?|nachm\\.?|os\\b|μ\\.?μ|م|下午|晚上|午後|오후'
 
 /** Hours ahead of UTC, for the zone names that mean one thing. */
 export const ZONE_HOURS: Record<string, number | undefined> = {

@@ -89,6 +89,8 @@ export interface Habits {
   utcWithOffset?: boolean
   /** `+00:00` is the zone of the weigh-in, not just a way to write an instant. */
   trueOffsets?: boolean
+  /** Body fat with no unit may be a mass. */
+  fatIsUnclear?: boolean
 }
 
 /** What a header settles by being recognisable: it has all of these squashed words. */
@@ -106,6 +108,8 @@ export const KNOWN_HEADERS: (Habits & { words: string[] })[] = [
     unit: 'kg',
     peopleByHeight: true,
   },
+  // Libra
+  { words: ['weighttrend', 'bodyfattrend'], fatIsUnclear: true },
   // Samsung Health
   { words: ['starttime', 'timeoffset'], unit: 'kg', utcWithOffset: true },
 ]

@@ -1,6 +1,6 @@
 import Papa from 'papaparse'
 
-const CHUNK_LENGTH = 65_536
+const CHUNK_LENGTH = 32_768
 
 export interface Line {
   /** Where the row starts, counted as a text editor would. */
@@ -27,11 +27,21 @@ function countLineEnds(text: string, from: number, to: number): number {
   return count
 }
 
-/** Just past the first line end after a chunk's worth of text. */
+/** Just past the first line end after a chunk's worth of text, if there is one in reach. */
 function chunkEnd(text: string, start: number): number {
-  const lineEnd = /\r\n?|\n/g
-  lineEnd.lastIndex = start + CHUNK_LENGTH
-  return lineEnd.test(text) ? lineEnd.lastIndex : text.length
+  const from = start + CHUNK_LENGTH
+  const lineEnd = /\r\n?|\n/.exec(text.slice(from, from + CHUNK_LENGTH))
+  return lineEnd
+    ? from + lineEnd.index + lineEnd[0].length
+    : Math.min(text.length, from + CHUNK_LENGTH)
+}
+
+/** A spreadsheet that expected another delimiter saves a whole row as one quoted cell. */
+function unwrap(cells: string[], delimiter: string): string[] {
+  const only = cells.length === 1 ? cells[0] : undefined
+  if (!only?.includes('"')) return cells
+  const { data } = Papa.parse<string[]>(only, { delimiter })
+  return (data.length === 1 && data[0]) || cells
 }
 
 /** The rows of a text, parsed a chunk at a time so that the caller can pause between them. */
@@ -54,7 +64,8 @@ export function* linesOf(text: string, delimiter: string): Generator<Line> {
     for (const { data: cells, errors, meta } of rows) {
       const runsOn =
         errors.length > 0 && cells.some((cell) => cell.trim().includes('\n'))
-      yield { line, cells, runsOn, fraction: end / text.length }
+      const fraction = end / text.length
+      yield { line, cells: unwrap(cells, delimiter), runsOn, fraction }
       line += countLineEnds(chunk, cursor, meta.cursor)
       cursor = meta.cursor
     }

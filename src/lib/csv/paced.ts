@@ -20,11 +20,4 @@ export async function forEachPaced<T>(
   }
 }
 
-/** Reports one part of a job as the stretch from `from` to `to` of the whole. */
-export function stretch(
-  onProgress: OnProgress,
-  from: number,
-  to: number,
-): OnProgress {
-  return (fraction) => onProgress(from + fraction * (to - from))
-}
+export { stretch } from '@/utils/pacer'

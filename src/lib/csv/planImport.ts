@@ -1,6 +1,7 @@
 import { t } from '@/lib/i18n'
 import type { Table } from '@/lib/storage/table'
 import { dayOf } from '@/lib/time/days'
+import { thin } from '@/lib/trends/thin'
 import type { Measurement } from '@/lib/validators'
 import { sum } from '@/utils/numbers'
 import type { OnProgress } from '@/utils/pacer'
@@ -27,10 +28,9 @@ export interface ImportPlan {
 }
 
 function seriesOf({ profileId, rows }: Share): ImportPreview['series'][number] {
-  const stride = Math.ceil(rows.length / CHART_POINTS)
-  const points = rows
-    .filter((_, index) => index % stride === 0 || index === rows.length - 1)
-    .map(({ takenAt, weightKg }) => ({ takenAt, weightKg }))
+  const points = thin(rows, CHART_POINTS, (row) => row.weightKg).map(
+    ({ takenAt, weightKg }) => ({ takenAt, weightKg }),
+  )
   return { profileId, count: rows.length, points }
 }
 

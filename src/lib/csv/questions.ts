@@ -1,6 +1,6 @@
-import { format } from 'date-fns/format'
-
 import { t } from '@/lib/i18n'
+import { dayOf } from '@/lib/time/days'
+import { formatDay } from '@/lib/time/format'
 import { isWithin, LIMITS } from '@/lib/validators'
 import { round } from '@/utils/numbers'
 
@@ -67,7 +67,9 @@ function askDateOrder({ rows, orders }: Sheet): Question | null {
         const day = row.day(dateOrder)
         return {
           label: t(`csv.dateOrder.${dateOrder}`),
-          example: day ? format(day, 'd MMMM yyyy') : t('csv.ask.wouldSkip'),
+          example: day
+            ? formatDay(dayOf(day.getTime()))
+            : t('csv.ask.wouldSkip'),
           answer: { dateOrder },
         }
       }),

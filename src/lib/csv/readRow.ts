@@ -20,7 +20,7 @@ export interface WrittenRow extends Stamp {
   unit: MassUnit | undefined
   weightText: string
   /** With no unit, a mass in the weight's. */
-  fat: Amount | null
+  fat: Amount | 'unclear' | null
   fatText: string
   nameText: string
   heightCm: number | null
@@ -53,6 +53,17 @@ function weightTextOf(cells: readonly string[], { columns }: Layout): string {
   const value = readAmount(pounds)?.values[0] ?? 0
   if (value > LB_PER_STONE) return `${value} lb`
   return `${readAmount(weight)?.values[0] ?? weight} st ${pounds.trim()}`
+}
+
+function fatOf(
+  text: string,
+  column: Column | undefined,
+  layout: Layout,
+): WrittenRow['fat'] {
+  const fat = readAmount(text, column?.unit)
+  if (!fat || fat.unit || column === layout.columns.fatMass) return fat
+  const isUnclear = layout.fatIsUnclear && fat.values.some((value) => value > 1)
+  return isUnclear ? 'unclear' : { values: fat.values, unit: 'percent' }
 }
 
 function homeOffsetOf(
@@ -101,11 +112,10 @@ export function readRow(
       : t('csv.skipped.badWeight', { value: excerpt(weightText) })
   }
 
-  const isMass = isBlank(cellOf(cells, columns.fat))
-  const fatText = cellOf(cells, isMass ? columns.fatMass : columns.fat)
-  const fatUnit = isMass
-    ? columns.fatMass?.unit
-    : (columns.fat?.unit ?? 'percent')
+  const fatColumn = isBlank(cellOf(cells, columns.fat))
+    ? columns.fatMass
+    : columns.fat
+  const fatText = cellOf(cells, fatColumn)
   const height = layout.peopleByHeight
     ? readAmount(cellOf(cells, columns.height))
     : null
@@ -119,7 +129,7 @@ export function readRow(
     weights: weight.values,
     unit: weight.unit,
     weightText,
-    fat: readAmount(fatText, fatUnit),
+    fat: fatOf(fatText, fatColumn, layout),
     fatText,
     nameText: cellOf(cells, columns.person),
     heightCm: height?.values[0] || null,

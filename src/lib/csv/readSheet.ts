@@ -3,12 +3,18 @@ import type { PickedFile } from '@/lib/files/types'
 import { t } from '@/lib/i18n'
 import { createPacer, type OnProgress } from '@/utils/pacer'
 
-import { unitNamed } from './amounts'
+import { type Unit, unitNamed } from './amounts'
 import { createCalendar, type WrittenDay } from './calendar'
 import { isBlank } from './cells'
 import { textOf } from './fileText'
 import { findHeader } from './findHeader'
-import { holdsWeighIns, type Layout, layoutOf } from './layout'
+import {
+  type Column,
+  holdsWeighIns,
+  type Layout,
+  layoutOf,
+  readLabel,
+} from './layout'
 import type { Line } from './lines'
 import { cellOf, readRow, type WrittenRow } from './readRow'
 import { readStamp } from './stamps'
@@ -27,13 +33,14 @@ const countFilled = (cells: readonly string[]): number =>
 
 /** The layout below a row that is not data (units, a title, another header), or null if it is data. */
 function layoutAfter(cells: readonly string[], layout: Layout): Layout | null {
-  if (cells.some((cell) => /^\W*\d/.test(cell))) return null
+  const { date, weight, fat, fatMass } = layout.columns
+  const hasFigures = cells.some((cell) => /^\W*\d/.test(cell))
+  if (hasFigures && !readLabel(cellOf(cells, date))) return null
   const next = layoutOf(cells)
   if (next.columns.date && countFilled(cells) > 1) return next
 
-  const unitUnder = (column: Layout['columns']['weight']) =>
+  const unitUnder = (column?: Column): Unit | undefined =>
     unitNamed(cellOf(cells, column).replace(/[()[\]]/g, ''))
-  const { weight, fat, fatMass } = layout.columns
   const withUnits = [weight, fat, fatMass].filter(unitUnder)
   for (const column of withUnits) if (column) column.unit ??= unitUnder(column)
   const isTitle = countFilled(cells) <= 1 && !/\d/.test(cells.join(''))
@@ -54,7 +61,7 @@ export async function readSheet(
 
   function take(source: Line): void {
     const { line, cells } = source
-    const { date, time } = layout.columns
+    const { date, time, weight } = layout.columns
     const stamp = holdsWeighIns(layout)
       ? readStamp(calendar, cellOf(cells, date), cellOf(cells, time))
       : null
@@ -64,7 +71,7 @@ export async function readSheet(
       skipped.delete(heading.line)
     } else {
       // Any other row ends a heading: it may be the next one, misspelt.
-      const isAlone = stamp?.clockMs === null && countFilled(cells) === 1
+      const isAlone = stamp?.clockMs === null && isBlank(cellOf(cells, weight))
       heading = stamp?.day && isAlone ? { day: stamp.day, line } : null
     }
 

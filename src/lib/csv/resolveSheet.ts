@@ -7,7 +7,7 @@ import { instantSchema, isWithin, LIMITS } from '@/lib/validators'
 import { round } from '@/utils/numbers'
 import type { OnProgress } from '@/utils/pacer'
 
-import { type Amount, toKg } from './amounts'
+import { toKg } from './amounts'
 import { excerpt, isBlank } from './cells'
 import { forEachPaced } from './paced'
 import { createRoll } from './people'
@@ -52,11 +52,16 @@ function instantOf(day: Date, { clockMs, offsetMin }: WrittenRow): number {
   return clockMs === null && local > Date.now() ? day.getTime() : local
 }
 
+/** The percentage, null if it was not measured, or the reason why it is left out. */
 function fatPctOf(
-  fat: Amount,
+  { fat, fatText }: WrittenRow,
   weightKg: number,
   unit: MassUnit,
-): number | null {
+): number | null | string {
+  const leftOut = (why: 'unclear' | 'impossible'): string =>
+    t(`csv.withoutFat.${why}`, { value: excerpt(fatText) })
+  if (fat === 'unclear') return leftOut('unclear')
+  if (!fat) return isBlank(fatText) ? null : leftOut('impossible')
   for (const value of fat.values) {
     // Nobody has under 1 % of fat, so 0.239 is how a spreadsheet stores 23.9 %.
     const pct =
@@ -65,7 +70,7 @@ function fatPctOf(
         : (100 * toKg(value, fat.unit ?? unit)) / weightKg
     if (isWithin(pct, LIMITS.bodyFatPct)) return round(pct, 2)
   }
-  return null
+  return fat.values.some((value) => value > 0) ? leftOut('impossible') : null
 }
 
 function outOfRange(row: WrittenRow, unit: MassUnit): string {
@@ -118,7 +123,7 @@ export async function resolveSheet(
   const roll = createRoll()
 
   function resolve(row: WrittenRow): void {
-    const { line, fat, fatText } = row
+    const { line } = row
     const unit = row.unit ?? answers.unit ?? 'kg'
     const entry = entryOf(row, row.day(order), unit)
     if (typeof entry === 'string') {
@@ -126,21 +131,15 @@ export async function resolveSheet(
       return
     }
     const { takenAt, utcOffsetMin, weightKg } = entry
-    const reportedFatPct = fat && fatPctOf(fat, weightKg, unit)
-    const wasMeasured = fat
-      ? fat.values.some((value) => value > 0)
-      : !isBlank(fatText)
-    if (wasMeasured && reportedFatPct === null) {
-      const reason = t('csv.badFat', { value: excerpt(fatText) })
-      withoutFat.push({ line, reason })
-    }
+    const fat = fatPctOf(row, weightKg, unit)
+    if (typeof fat === 'string') withoutFat.push({ line, reason: fat })
     rows.push({
       line,
       takenAt,
       utcOffsetMin,
       hasTime: row.clockMs !== null,
       weightKg,
-      reportedFatPct,
+      reportedFatPct: typeof fat === 'string' ? null : fat,
       person: roll.count(row, entry),
     })
   }

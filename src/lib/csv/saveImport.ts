@@ -7,10 +7,10 @@ import {
 import type { Database } from '@/lib/storage/database'
 import { DAY_MS } from '@/lib/time/days'
 import type { Measurement, Profile } from '@/lib/validators'
-import type { OnProgress } from '@/utils/pacer'
+import { type OnProgress, stretch } from '@/utils/pacer'
 
 import { recogniser } from './duplicates'
-import { forEachPaced, stretch } from './paced'
+import { forEachPaced } from './paced'
 import type { ImportPlan } from './planImport'
 import type { FileRow } from './types'
 

@@ -9,10 +9,10 @@ import { AFTER_NOON, BEFORE_NOON, ZONE_HOURS } from './dateSpellings'
 const HALF = `${BEFORE_NOON}|${AFTER_NOON}`
 const ZONE = `(?: ?(${Object.keys(ZONE_HOURS).join('|')})\\b)?(?: ?([+-])(\\d\\d?)(?::?([0-5]\\d))?(?![\\d/.-]))?`
 const CLOCK = new RegExp(
-  `(?:(${HALF}) ?)?(?<!\\d)(\\d\\d?)[:h]([0-5]?\\d)(?!\\d)(?::([0-5]?\\d)(?:[.,](\\d+))?)? *(${HALF})?${ZONE}`,
+  `(?:(?<![a-z])(${HALF}) ?)?(?<!\\d)(\\d\\d?)[:h]([0-5]?\\d)(?!\\d)(?::([0-5]?\\d)(?:[.,](\\d+))?)? *(${HALF}|[ap]\\b)?${ZONE}`,
 )
 const ZONE_ALONE = new RegExp(`^${ZONE}$`)
-const IS_AFTER_NOON = new RegExp(AFTER_NOON)
+const IS_AFTER_NOON = new RegExp(`^p|${AFTER_NOON}`)
 const BARE_HOUR = new RegExp(`(^| )(\\d\\d?)(?= ?(?:${HALF})$)`)
 const DOTTED_CLOCK = /( \d\d?)\.(\d\d)(?:\.(\d\d))?(?=\D*$)/
 const COMPACT =

@@ -39,7 +39,12 @@ export const csv = {
     otherKind: '“{{value}}” is not a weight.',
     repeated: 'This repeats line {{line}}.',
   },
-  badFat: '“{{value}}” is not a possible body fat, so only the weight is kept.',
+  withoutFat: {
+    impossible:
+      '“{{value}}” is not a possible body fat, so only the weight is kept.',
+    unclear:
+      'The body fat “{{value}}” could be a percentage or a mass, so only the weight is kept. To keep both, head its column “Body fat %” or “Fat mass” before you import.',
+  },
   ask: {
     unit: 'Which unit are these weights in?',
     unitDetail: 'The file does not say. Line {{line}} has “{{value}}”.',
