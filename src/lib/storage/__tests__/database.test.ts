@@ -136,6 +136,25 @@ describe.each([
   })
 })
 
+it('finishes a slow read whose generation is removed meanwhile', async () => {
+  await addHistory(app, maya, 100)
+  const [oldest] = pageKeys(app)
+  let release
+  let reads = 0
+  const released = new Promise((resolve) => (release = resolve))
+  async function getItem(key) {
+    if (key === oldest && reads++ === 0) await released
+    return disk.getItem(key)
+  }
+  const next = await launch({ keyValue: { ...disk, getItem } })
+  const history = historyOf(next, maya)
+  await addHistory(next, await addProfile(next), 1500)
+  release()
+
+  expect(disk.data.has(oldest)).toBe(false)
+  expect(await history).toHaveLength(100)
+})
+
 describe('data that cannot be read', () => {
   it.each([
     ['root', '{"format":', 'unreadable'],
