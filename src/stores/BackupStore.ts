@@ -24,7 +24,7 @@ export const backupStore = defineStore<BackupState>((app, set, get) => {
       return (await work()) !== false
     } catch (error) {
       if (error instanceof BackupApiError && error.problem === 'signedOut') {
-        await account.endSession()
+        await account.dropToken()
       }
       failedWork = work
       set({ failure: { task, message: messageFor(error) } })
@@ -80,7 +80,7 @@ export const backupStore = defineStore<BackupState>((app, set, get) => {
       const { api, token } = account.connection()
       await api.deleteAccount(token)
       isDeleted = true
-      await account.endSession()
+      await account.dropToken()
     }
   }
 

@@ -24,7 +24,9 @@ interface Account {
   sendCode: (email: string) => Promise<void>
   dropCode: () => void
   signIn: (code: string) => Promise<void>
-  /** Gives up the token but remembers the account. Never fails. */
+  /** For a token that the server no longer takes. The account is remembered. Never fails. */
+  dropToken: () => Promise<void>
+  /** The same, for a token that the server should stop taking. */
   endSession: () => Promise<void>
   signOut: () => Promise<void>
 }
@@ -56,21 +58,26 @@ export function openAccount(
     return signingIn ? 'codeSent' : 'signedOut'
   }
 
-  async function endSession(): Promise<void> {
-    // Signing out must work offline; the server lets an unused token expire.
-    if (token) void backupApi?.signOut(token).catch(ignore)
+  async function dropToken(): Promise<void> {
     token = null
     await secrets.clearToken().catch(ignore)
   }
 
+  function endSession(): Promise<void> {
+    // Signing out must work offline; the server lets an unused token expire.
+    if (token) void backupApi?.signOut(token).catch(ignore)
+    return dropToken()
+  }
+
   return {
+    dropToken,
     endSession,
 
     async load() {
       // iOS keeps the token through a reinstall, but not the note that goes with it.
       if (await database.readNote(BACKUP_META))
         token = await secrets.readToken()
-      else await endSession()
+      else await dropToken()
     },
 
     async view() {
