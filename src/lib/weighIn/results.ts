@@ -8,7 +8,7 @@ import { wasHeardBefore } from './held'
 import { matchOwner } from './matching'
 import { datedId, toReading } from './readings'
 import type { HeldReading } from './types'
-import { fileUnseen } from './unseen'
+import { completeUnseen, fileUnseen } from './unseen'
 
 interface ResultContext {
   database: Database
