@@ -1,8 +1,7 @@
-import { stretch } from '@/lib/csv/paced'
 import type { Files } from '@/lib/files/types'
 import type { Database } from '@/lib/storage/database'
 import { today } from '@/lib/time/days'
-import type { OnProgress } from '@/utils/pacer'
+import { type OnProgress, stretch } from '@/utils/pacer'
 
 import type { Connection } from './account'
 import { BackupApiError } from './BackupApiError'

@@ -1,6 +1,5 @@
-import { stretch } from '@/lib/csv/paced'
 import type { Database } from '@/lib/storage/database'
-import type { OnProgress } from '@/utils/pacer'
+import { type OnProgress, stretch } from '@/utils/pacer'
 
 import {
   type Contents,

@@ -19,5 +19,3 @@ export async function forEachPaced<T>(
     await paused
   }
 }
-
-export { stretch } from '@/utils/pacer'
