@@ -12,7 +12,7 @@ const STAND_INS = {
 
 // Commands and servers. The rest of dev/ is bundled into the development app.
 const NODE_ONLY = [
-  'dev/{bench,checkNative,fuzz,replay,server}/**',
+  'dev/{bench,browser,checkNative,fuzz,replay,server}/**',
   'dev/{start,importPreview}.ts',
   'dev/*.config.{js,ts}',
   'dev/standIns/headlessServices.ts',
