@@ -1,3 +1,5 @@
+import type { Tone } from '@/types/display'
+
 const light = {
   canvas: '#F6F7FB',
   panel: '#FFFFFF',
@@ -76,3 +78,12 @@ export const AVATAR_COLORS = {
   rose: '#B93A5B',
   plum: '#A33A9A',
 } as const
+
+export const TONES: Record<Tone, { ink: ColorToken; wash: ColorToken }> = {
+  neutral: { ink: 'inkSoft', wash: 'well' },
+  brand: { ink: 'brand', wash: 'brandWash' },
+  low: { ink: 'low', wash: 'lowWash' },
+  healthy: { ink: 'healthy', wash: 'healthyWash' },
+  high: { ink: 'high', wash: 'highWash' },
+  alarm: { ink: 'alarm', wash: 'alarmWash' },
+}

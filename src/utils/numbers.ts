@@ -11,3 +11,11 @@ export function clamp(value: number, min: number, max: number): number {
 export function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0)
 }
+
+/** The lowest and the highest. Spreading years of values into `Math.min` would overflow the stack. */
+export function extent(values: readonly number[]): [number, number] {
+  return [
+    values.reduce((a, b) => Math.min(a, b), Infinity),
+    values.reduce((a, b) => Math.max(a, b), -Infinity),
+  ]
+}

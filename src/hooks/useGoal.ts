@@ -1,0 +1,65 @@
+import { useMemo } from 'react'
+
+import {
+  type GoalPlan,
+  planGoal,
+  type Start,
+  whyNoPlan,
+} from '@/lib/goalPlan/plan'
+import { type GoalProgress, goalProgress } from '@/lib/goalPlan/progress'
+import { bodyOn } from '@/lib/measurements/compose'
+import {
+  countedRecords,
+  TREND_RUN_UP_DAYS,
+  trendWeights,
+} from '@/lib/trends/trendWeight'
+import type { Goal, Profile } from '@/lib/validators'
+import { goalsOf, goalStore } from '@/stores/GoalStore'
+
+import { useMayUse } from './useAccess'
+import { useSelect } from './useApp'
+import { useToday } from './useClock'
+import { useHistory } from './useHistory'
+
+export interface ActiveGoal {
+  goal: Goal
+  progress: GoalProgress
+  /** Null once the goal is reached. */
+  plan: GoalPlan | null
+}
+
+interface GoalStanding {
+  goals: Goal[]
+  paused: ReturnType<typeof whyNoPlan>
+  /** Where a plan would start from; null before the first weigh-in. */
+  start: Start | null
+  /** Null without a goal, without Pro, in pregnancy and under 18. */
+  active: ActiveGoal | null
+}
+
+export function useGoal(profile: Profile): GoalStanding {
+  const everyones = useSelect(goalStore, (state) => state.goals)
+  const goals = useMemo(
+    () => goalsOf(everyones, profile.id),
+    [everyones, profile.id],
+  )
+  const { records } = useHistory(profile.id, goals.length && TREND_RUN_UP_DAYS)
+  const allowed = useMayUse('goalPlan')
+  const today = useToday()
+
+  return useMemo(() => {
+    const body = bodyOn(profile, today)
+    const paused = whyNoPlan(body)
+    const counted = countedRecords(records)
+    const weightKg = counted.at(-1)?.weightKg
+    const start = weightKg === undefined ? null : { body, weightKg, today }
+    const [goal] = goals
+    if (!goal || !start || paused || !allowed)
+      return { goals, paused, start, active: null }
+
+    const trendKg = trendWeights(counted).at(-1) ?? start.weightKg
+    const progress = goalProgress(goal, { ...start, trendKg })
+    const plan = progress.leftKg > 0 ? planGoal(goal, start) : null
+    return { goals, paused, start, active: { goal, progress, plan } }
+  }, [profile, goals, records, allowed, today])
+}

@@ -1,0 +1,46 @@
+export const backup = {
+  title: 'Backup and restore',
+  account: 'With an account',
+  file: 'With a file',
+  fileHint:
+    'A backup file needs no account. It holds everyone’s records, so keep it somewhere private.',
+  unavailable: 'This build has no backup server. Files still work.',
+  never: 'No backup yet',
+  justNow: 'Last backup just now',
+  age: 'Last backup {{age}} ago',
+  signInIntro:
+    'Sign in to keep a copy on our server, or to fetch one. We email you a code; there is no password.',
+  email: 'Email',
+  badEmail: 'Enter an email address, such as name@example.com',
+  sendCode: 'Send code',
+  codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+  code: 'Code',
+  badCode: 'Enter the 6 digits from the email',
+  signIn: 'Sign in',
+  resend: 'Send again',
+  changeEmail: 'Change email',
+  backUp: 'Back up now',
+  tasks: {
+    previewBackup: 'Restore',
+    signOut: 'Sign out',
+    deleteAccount: 'Delete account',
+    saveFile: 'Save to a file',
+    previewFile: 'Restore from a file',
+  },
+  deleteTitle: 'Delete your account?',
+  deleteMessage:
+    'This erases your email address and your backup from our server. The records on this phone stay.',
+  preview: {
+    title: 'Restore this backup?',
+    message:
+      'It is merged with what is on this phone, and the newer version of each record is kept.',
+    inBackup: 'In the backup · {{when}}',
+    added: 'New to this phone',
+    updated: 'Newer in the backup',
+    removed: 'Deleted on another phone',
+    nothing: 'Nothing',
+    bringBack: 'Bring back what was deleted here',
+    yes: 'Restore now',
+  },
+  restored: 'Backup restored',
+}

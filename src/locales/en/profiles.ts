@@ -1,0 +1,63 @@
+export const onboarding = {
+  step: 'Step {{step}} of {{steps}}',
+  headline: 'One scale, the whole household',
+  promises: {
+    match: 'Step on, and it knows who you are',
+    metrics: '16 metrics, each explained',
+    privacy: 'No account. It all stays on this phone',
+  },
+  understand: 'I understand',
+  restore: 'Restore from a backup',
+  units: 'Choose your units',
+  unitsHint: 'You can change these at any time on the Profile tab.',
+  sample: 'Example',
+  profile: 'About you',
+}
+
+export const profiles = {
+  add: 'Add profile',
+  edit: 'Edit profile',
+  create: 'Create profile',
+  delete: 'Delete profile',
+  switch: 'Switch profile',
+  chip: '{{name}}, switch profile',
+  quota: '{{used}} of {{most}} on the free plan',
+  overQuota: 'Adding more needs Pro',
+  name: 'Name',
+  sex: 'Sex',
+  sexHint: 'The formulas and healthy ranges differ by sex.',
+  sexRequired: 'Choose female or male',
+  sexes: { female: 'Female', male: 'Male' },
+  birthDate: 'Birth date',
+  ageOutOfRange: 'Kinweigh is for ages {{min}} to {{max}}',
+  height: 'Height',
+  mode: 'Mode',
+  modes: { normal: 'Standard', athlete: 'Athlete', pregnancy: 'Pregnancy' },
+  modeHints: {
+    normal: 'Right for most people',
+    athlete: 'Lean adults with 3+ hours of hard sport a week',
+    pregnancy: 'Weight only, with no verdicts and no goal plan',
+  },
+  color: 'Colour',
+  colors: {
+    violet: 'Violet',
+    blue: 'Blue',
+    teal: 'Teal',
+    green: 'Green',
+    gold: 'Gold',
+    orange: 'Orange',
+    rose: 'Rose',
+    plum: 'Plum',
+  },
+  recompute: {
+    title_one: 'Recompute 1 past weigh-in?',
+    title_other: 'Recompute {{count, number}} past weigh-ins?',
+    message:
+      'Recompute them if the old details were a mistake. Keep them if, say, this person has grown. The weights stay the same either way.',
+    yes: 'Recompute history',
+    no: 'Keep history as it is',
+  },
+  deleteTitle: 'Delete {{what}}?',
+  deleteMessage:
+    'The profile goes from this phone with all of its data. This cannot be undone.',
+}
