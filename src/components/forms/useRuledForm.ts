@@ -1,0 +1,44 @@
+import { createFormHook, revalidateLogic } from '@tanstack/react-form'
+
+import { useTask } from '@/hooks/useTask'
+import type { FormRules } from '@/lib/forms/types'
+
+import { fieldContext, formContext, inputsOf } from './formContext'
+import { DayField, MomentField, SegmentsField } from './pickedFields'
+import { AmountField, TextField } from './textFields'
+
+const { useAppForm } = createFormHook({
+  fieldContext,
+  formContext,
+  fieldComponents: {
+    AmountField,
+    DayField,
+    MomentField,
+    SegmentsField,
+    TextField,
+  },
+  formComponents: {},
+})
+
+/** A form that follows its rules and, when they are met, saves their result. A failed save keeps the text. */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the form's type has a dozen inferred parameters
+export function useRuledForm<Values extends object, Result>(
+  { initial, schema }: FormRules<Values, Result>,
+  save: (result: Result) => Promise<unknown>,
+) {
+  const { busy, failure, run } = useTask()
+  const form = useAppForm({
+    defaultValues: initial,
+    // One validator for changes and submits, so that fixing one field clears a message on another.
+    validationLogic: revalidateLogic({ mode: 'change' }),
+    validators: { onDynamic: schema },
+    canSubmitWhenInvalid: true,
+    onSubmit: ({ value }) => run(() => save(schema.parse(value))),
+    onSubmitInvalid({ value, formApi }) {
+      const [name] = schema.safeParse(value).error?.issues[0]?.path ?? []
+      inputsOf(formApi).get(String(name))?.focus()
+    },
+  })
+  const submit = (): void => void form.handleSubmit()
+  return { form, saving: { busy, failure, submit } }
+}

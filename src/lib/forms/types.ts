@@ -1,0 +1,7 @@
+import type { ZodType } from 'zod'
+
+/** A form without its screen: what it starts with, and how its text becomes a result. */
+export interface FormRules<Values, Result> {
+  initial: Values
+  schema: ZodType<Result, Values>
+}
