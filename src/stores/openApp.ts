@@ -3,6 +3,7 @@ import type { Services } from '@/types/services'
 
 import type { App } from './defineStore'
 import { measurementStore } from './MeasurementStore'
+import { weighInStore } from './WeighInStore'
 
 /** Opens storage and reads what Measure needs. */
 export async function openApp(services: Services): Promise<App> {
@@ -14,5 +15,6 @@ export async function openApp(services: Services): Promise<App> {
     close: () => cleanUps.splice(0).forEach((cleanUp) => cleanUp()),
   }
   await measurementStore(app).getState().loadRecent()
+  await weighInStore(app).getState().recover()
   return app
 }

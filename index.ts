@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo'
+
+import { createApp } from '@/app/createApp'
+import { createDeviceServices } from '@/app/deviceServices'
+
+registerRootComponent(createApp(createDeviceServices()).Root)
