@@ -37,7 +37,8 @@ export const LARGE_HOUSEHOLD: HouseholdSize = {
 
 /** A slow loss with seasons and daily noise; the same on every run. */
 function sampleReading(person: Person, daysAgo: number, turn: number): Reading {
-  const noise = Math.sin((daysAgo * 12.9898 + turn) * person.heightCm)
+  const noise =
+    Math.sin(daysAgo ** 2 * person.heightCm + turn) * Math.cos(daysAgo / 3)
   const drift = 0.05 * Math.sin(daysAgo / 90) + 0.02 * Math.sin(daysAgo / 410)
   const morning = localDate(addDays(today(), -daysAgo), '07:15').getTime()
   const takenAt = morning + round(noise * 900) * 1000 + turn * 3_600_000

@@ -1,0 +1,90 @@
+import { type ComponentType, type ReactNode, Suspense, useState } from 'react'
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+} from 'react-native'
+import { initialWindowMetrics } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
+
+import { Palette } from '@/constants/Palette'
+import { Size } from '@/constants/Tokens'
+import { SchemeContext, useSystemScheme } from '@/hooks/useColors'
+import { lazyExport } from '@/utils/lazyExport'
+
+import type { PanelProps } from './types'
+
+const SIDE_WIDTH = 340
+const BAR_HEIGHT = 24
+
+const Panel = lazyExport('Panel', () => import('./Panel'))
+
+/** Puts the panel beside the app in a wide window, and above it otherwise. It never lies over the app. */
+export function withDeveloperPanel(
+  Root: ComponentType,
+  props: PanelProps,
+): ComponentType {
+  const app = <Root />
+
+  return function DevRoot(): ReactNode {
+    const scheme = useSystemScheme()
+    const { well, inkSoft } = Palette[scheme]
+    const wide = useWindowDimensions().width >= Size.column + 2 * SIDE_WIDTH
+    const code = useStore(props.state, ({ signInCode }) => signInCode)
+    // Null until first opened. After that it stays mounted, and keeps its choices.
+    const [open, setOpen] = useState<boolean | null>(null)
+
+    return (
+      <View style={styles.fill}>
+        <View
+          role="complementary"
+          aria-label="Developer tools"
+          style={[
+            wide ? styles.beside : styles.above,
+            { backgroundColor: well },
+          ]}
+        >
+          <Pressable
+            role="button"
+            aria-expanded={!!open}
+            onPress={() => setOpen(!open)}
+          >
+            <Text style={[styles.bar, { color: inkSoft }]}>
+              Developer panel{code && ` · sign-in code ${code}`}
+            </Text>
+          </Pressable>
+          {open !== null && (
+            <ScrollView
+              style={!open && styles.closed}
+              keyboardShouldPersistTaps="handled"
+            >
+              <SchemeContext value={scheme}>
+                <Suspense>
+                  <Panel {...props} />
+                </Suspense>
+              </SchemeContext>
+            </ScrollView>
+          )}
+        </View>
+        {app}
+      </View>
+    )
+  }
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  above: { maxHeight: '42%', paddingTop: initialWindowMetrics?.insets.top },
+  beside: {
+    position: 'absolute',
+    zIndex: 1,
+    right: 0,
+    width: SIDE_WIDTH,
+    maxHeight: '100%',
+  },
+  bar: { fontSize: 12, lineHeight: BAR_HEIGHT, textAlign: 'center' },
+  closed: { display: 'none' },
+})
