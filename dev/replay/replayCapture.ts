@@ -1,5 +1,3 @@
-import { install } from '@sinonjs/fake-timers'
-
 import type { Capture } from '@/lib/scale/capture'
 import type { Measurement, ProfileInput } from '@/lib/validators'
 import type { App } from '@/stores/defineStore'
@@ -12,6 +10,7 @@ import { weighInStore } from '@/stores/WeighInStore'
 import { lastFrameMs, playCapture } from '../standIns/capturePlayer'
 import { createHeadlessServices } from '../standIns/headlessServices'
 import { createStandInRadio } from '../standIns/standInRadio'
+import { onVirtualClock } from './virtualClock'
 
 const DEVICE_ID = 'replayed'
 
@@ -52,21 +51,10 @@ function answerEveryChooser(app: App, profileId: string): void {
 }
 
 /** Plays a capture into the app's stores on a virtual clock. Returns what was saved, oldest first. */
-export async function replayCapture(
+export function replayCapture(
   capture: Capture,
 ): Promise<readonly Measurement[]> {
-  const clock = install({
-    now: new Date(capture.startedAt),
-    toFake: [
-      'Date',
-      'setTimeout',
-      'clearTimeout',
-      'setInterval',
-      'clearInterval',
-    ],
-    loopLimit: 10_000_000,
-  })
-  try {
+  return onVirtualClock(new Date(capture.startedAt), async (clock) => {
     const radio = createStandInRadio()
     const app = await openApp({ ...createHeadlessServices(), radio })
     const profile = await profileStore(app).getState().add(profileOf(capture))
@@ -88,8 +76,6 @@ export async function replayCapture(
     const saved = measurementStore(app).getState().load(profile.id)
     await clock.runAllAsync()
     app.close()
-    return await saved
-  } finally {
-    clock.uninstall()
-  }
+    return saved
+  })
 }

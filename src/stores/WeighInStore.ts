@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow'
 
 import type { Stop } from '@/lib/scale/types'
-import { discardHeld, HELD } from '@/lib/weighIn/held'
+import { HELD } from '@/lib/weighIn/held'
 import { createIntake } from '@/lib/weighIn/intake'
 import { type Stand, steadinessOf } from '@/lib/weighIn/stand'
 import type {
@@ -10,7 +10,7 @@ import type {
   WeighInActions,
   WeighInView,
 } from '@/lib/weighIn/types'
-import { fileUnseen } from '@/lib/weighIn/unseen'
+import { discardAll, fileUnseen, holdAll } from '@/lib/weighIn/unseen'
 import {
   createWeighIn,
   type WeighIn,
@@ -75,11 +75,11 @@ export const weighInStore = defineStore<WeighInView & WeighInActions>(
 
     const context: WeighInContext = {
       database,
-      newId: services.newId,
       onUnclaimed,
 
-      onUnclaimedChange(held) {
-        if (get().unclaimed.some(({ id }) => id === held.id)) onUnclaimed(held)
+      onUnclaimedChange({ id, reading }) {
+        const held = get().unclaimed.find((each) => each.id === id)
+        if (held) onUnclaimed({ ...held, reading })
       },
 
       onShow(weighIn) {
@@ -100,7 +100,9 @@ export const weighInStore = defineStore<WeighInView & WeighInActions>(
           lastSaved?.measurement.id === measurement.id ? lastSaved : null
         dropUnclaimed(measurement.id)
         // An open Report follows a correction by itself, unless the owner changed.
-        if (earlier?.measurement.profileId === measurement.profileId) return
+        const sameOwner =
+          earlier?.measurement.profileId === measurement.profileId
+        if (sameOwner && !wasShown) return
         profileStore(app).getState().choose(measurement.profileId)
         const opensReport = wasShown || Boolean(earlier?.opensReport)
         set({ lastSaved: { measurement, opensReport } })
@@ -109,6 +111,7 @@ export const weighInStore = defineStore<WeighInView & WeighInActions>(
 
     const intake = createIntake({
       ...context,
+      newId: services.newId,
       scale: () => scales.getState().scale,
       isListening: () => stopListening !== undefined,
       makeWay: putAside,
@@ -157,6 +160,8 @@ export const weighInStore = defineStore<WeighInView & WeighInActions>(
         void putAside()
         stop()
         set({ connectionLost: false })
+        // The app may be killed next, and the disk may have been full at the lock.
+        void holdAll(database, get().unclaimed)
       },
 
       hear: intake.hear,
@@ -172,12 +177,11 @@ export const weighInStore = defineStore<WeighInView & WeighInActions>(
 
       discardUnclaimed() {
         const { unclaimed } = get()
-        const ids = unclaimed.map(({ id }) => id)
         set({ unclaimed: [] })
-        ids.forEach((id) => intake.weighInOf(id)?.discard())
-        database
-          .write((transaction) => discardHeld(transaction, ids))
-          .catch(() => unclaimed.forEach(onUnclaimed))
+        for (const { id } of unclaimed) intake.weighInOf(id)?.discard()
+        void discardAll(database, unclaimed).then((isDone) => {
+          if (!isDone) unclaimed.forEach(onUnclaimed)
+        })
       },
     }
   },

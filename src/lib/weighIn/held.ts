@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { shallow } from 'zustand/vanilla/shallow'
 
 import {
   profileIn,
@@ -7,6 +8,8 @@ import {
 } from '@/lib/measurements/changes'
 import { composeMeasurement } from '@/lib/measurements/compose'
 import type { Database, Note, Transaction } from '@/lib/storage/database'
+import { measurementRows } from '@/lib/storage/measurementRows'
+import { monthNameOf } from '@/lib/storage/pages'
 import { idSchema, type Measurement, measurementSchema } from '@/lib/validators'
 
 import { isDatedId } from './readings'
@@ -47,32 +50,19 @@ export async function keepHeld(
   { updateNote }: Transaction,
   { id, reading, ownerId }: HeldReading,
 ): Promise<void> {
-  await updateNote(HELD, (all) => [
-    ...all.filter((each) => each.id !== id),
-    { id, reading, ownerId },
-  ])
+  const held = { id, reading, ownerId }
+  await updateNote(HELD, (all) =>
+    all.some((each) => shallow(each, held))
+      ? all
+      : [...all.filter((each) => each.id !== id), held],
+  )
 }
 
-async function release(
-  { updateNote }: Transaction,
-  ids: string[],
-): Promise<void> {
+async function release({ updateNote }: Transaction, id: string): Promise<void> {
   await updateNote(HELD, (all) => {
-    const rest = all.filter(({ id }) => !ids.includes(id))
+    const rest = all.filter((each) => each.id !== id)
     return rest.length < all.length ? rest : all
   })
-}
-
-export async function discardHeld(
-  transaction: Transaction,
-  ids: string[],
-): Promise<void> {
-  await release(transaction, ids)
-  const dated = ids.filter(isDatedId)
-  if (dated.length === 0) return
-  await transaction.updateNote(DISCARDED, (all) =>
-    [...all, ...dated].slice(-MAX_DISCARDED),
-  )
 }
 
 /** The record as each person would have it, since it may have been moved to any of them. */
@@ -92,16 +82,20 @@ export async function findSaved(
   )
 }
 
+/** Replaces any earlier save of the same reading, whoever that was for. */
 export async function saveHeld(
   transaction: Transaction,
-  { id, reading, ownerId }: HeldReading,
-  previous?: Measurement,
+  held: HeldReading,
 ): Promise<Measurement> {
-  const owner = profileIn(transaction, ownerId ?? '')
+  const owner = profileIn(transaction, held.ownerId ?? '')
   // A note that cannot be read must not stop people from weighing in.
-  await release(transaction, [id]).catch(() => undefined)
-  const measurement = composeMeasurement(id, owner, reading)
-  return saveMeasurement(transaction, measurement, previous)
+  await release(transaction, held.id).catch(() => undefined)
+  const measurement = composeMeasurement(held.id, owner, held.reading)
+  return saveMeasurement(
+    transaction,
+    measurement,
+    await findSaved(transaction, held),
+  )
 }
 
 /** Applies the scale's last word to a saved record. What the user deleted stays deleted, and what they moved stays moved. */
@@ -114,19 +108,31 @@ export async function reviseSaved(
   if (!stored) return undefined
   const wasMoved = stored.profileId !== savedFor
   const ownerId = wasMoved ? stored.profileId : held.ownerId
-  return saveHeld(transaction, { ...held, ownerId }, stored)
+  return saveHeld(transaction, { ...held, ownerId })
 }
 
-/** Takes back a record that turned out to be someone else's, and holds its reading under a new id. */
+/** Takes back a record that turned out to be someone else's. It leaves no tombstone, since its id may be saved again. */
 export async function withdrawSaved(
   transaction: Transaction,
-  saved: HeldReading,
-  replacement: HeldReading,
+  held: HeldReading,
 ): Promise<void> {
-  const stored = await findSaved(transaction, saved)
-  if (stored) await removeMeasurement(transaction, stored)
-  await release(transaction, [saved.id])
-  await keepHeld(transaction, replacement)
+  const stored = await findSaved(transaction, held)
+  if (!stored) return
+  await removeMeasurement(transaction, stored)
+  const monthName = monthNameOf(measurementRows, stored)
+  await transaction.measurements.unfile(monthName, stored.id)
+}
+
+export async function discardHeld(
+  transaction: Transaction,
+  held: HeldReading,
+): Promise<void> {
+  await withdrawSaved(transaction, held)
+  await release(transaction, held.id)
+  if (!isDatedId(held.id)) return
+  await transaction.updateNote(DISCARDED, (all) =>
+    [...all, held.id].slice(-MAX_DISCARDED),
+  )
 }
 
 /** Whether this reading was ever held, saved, deleted or discarded. */

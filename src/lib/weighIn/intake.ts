@@ -10,6 +10,7 @@ import type { HeldReading } from './types'
 import { createWeighIn, type WeighIn, type WeighInContext } from './weighIn'
 
 interface IntakeContext extends WeighInContext {
+  newId: () => string
   scale: () => Scale | null
   isListening: () => boolean
   /** Someone new is on the scale, so whatever the sheet shows must make way. */

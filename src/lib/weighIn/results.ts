@@ -32,17 +32,16 @@ interface ResultSorter {
 export function createResultSorter(context: ResultContext): ResultSorter {
   const { database } = context
   const inTurn = createSerial()
-  let latestId: string | null = null
   /** What to do with the body composition that follows the latest result. */
-  let followUp: ((result: ScaleResult) => unknown) | undefined
+  let followUp: ((result: ScaleResult) => void | Promise<void>) | undefined
 
-  async function file(held: HeldReading): Promise<void> {
-    if (!(await fileUnseen(database, held))) context.onUnclaimed(held)
-    followUp = (result) => {
-      const reading = toReading(result, held.reading)
-      context.onUnclaimedChange({ ...held, reading })
-      return completeUnseen(database, { ...held, reading })
-    }
+  async function complete(
+    held: HeldReading,
+    result: ScaleResult,
+  ): Promise<void> {
+    const whole = { ...held, reading: toReading(result, held.reading) }
+    context.onUnclaimedChange(whole)
+    await completeUnseen(database, whole)
   }
 
   async function sort(result: ScaleResult): Promise<void> {
@@ -59,32 +58,21 @@ export function createResultSorter(context: ResultContext): ResultSorter {
     // If that cannot be looked up, a reading saved twice is better than one lost.
     const isRepeat =
       result.clock && (await wasHeardBefore(database, held).catch(() => false))
-    if (isRepeat) return
+    const isLive = !isStored(result) && context.isListening()
 
-    if (isStored(result) || !context.isListening()) {
-      const { ownerId } = matchOwner(database, held)
-      return file({ ...held, ownerId })
-    }
-    followUp = context.onLiveComposition
-    await context.onLive(held, result)
+    // A repeat may bring the body composition that a dropped link cut off.
+    followUp = isLive
+      ? context.onLiveComposition
+      : (whole) => complete(held, whole)
+    if (isRepeat) return
+    if (isLive) return context.onLive(held, result)
+    const matched = { ...held, ownerId: matchOwner(database, held).ownerId }
+    if (!(await fileUnseen(database, matched))) context.onUnclaimed(matched)
   }
 
   return {
-    addResult: (result) =>
-      inTurn(async () => {
-        const id = datedId(result)
-        // Sent again before its body composition, as after a dropped link.
-        if (id && id === latestId) return
-        latestId = id
-        await sort(result)
-      }),
-
-    addComposition: (result) =>
-      inTurn(async () => {
-        await followUp?.(result)
-        if (result.complete) followUp = undefined
-      }),
-
+    addResult: (result) => inTurn(() => sort(result)),
+    addComposition: (result) => inTurn(async () => followUp?.(result)),
     afterThese: (step) => inTurn(async () => step()),
   }
 }

@@ -17,7 +17,6 @@ import type { HeldReading, Sheet } from './types'
 
 export interface WeighInContext {
   database: Database
-  newId: () => string
   /** Its sheet changed, or it wants one shown. */
   onShow: (weighIn: WeighIn) => void
   onHide: (weighIn: WeighIn) => void
@@ -61,6 +60,7 @@ export function createWeighIn(
   /** Named by the scale or the user, so no correction changes it. */
   let namedOwnerId = held.ownerId
   let savedFor: string | null = null
+  let withdrawals = 0
   let shown = false
   let discarded = false
   let countdown: Timer
@@ -87,18 +87,19 @@ export function createWeighIn(
   async function save(): Promise<void> {
     update({ status: 'saving', savesAt: null, error: null })
     const attempt = sheet
+    const round = withdrawals
     try {
       const measurement = await database.write((transaction) =>
         savedFor
           ? reviseSaved(transaction, attempt, savedFor)
           : saveHeld(transaction, attempt),
       )
-      if (attempt.id !== sheet.id) return
+      if (round !== withdrawals) return
       savedFor = attempt.ownerId
       if (measurement) context.onSaved(measurement, shown)
       hide()
     } catch (error) {
-      if (attempt.id !== sheet.id) return
+      if (round !== withdrawals) return
       update({ status: 'failed', error: messageFor(error) })
       if (!shown) context.onUnclaimed(sheet)
     }
@@ -114,11 +115,10 @@ export function createWeighIn(
   }
 
   function withdraw(): void {
-    const saved = sheet
+    withdrawals++
     savedFor = null
-    update({ id: context.newId(), status: 'open', error: null })
-    const replacement = sheet
-    note((transaction) => withdrawSaved(transaction, saved, replacement))
+    update({ status: 'open', error: null })
+    note((transaction) => withdrawSaved(transaction, sheet))
   }
 
   function restartCountdown(): void {
@@ -190,8 +190,8 @@ export function createWeighIn(
       discarded = true
       hide()
       database
-        .write((transaction) => discardHeld(transaction, [sheet.id]))
-        .catch(() => context.onUnclaimed(sheet))
+        .write((transaction) => discardHeld(transaction, sheet))
+        .catch(() => context.onUnclaimed({ ...sheet, ownerId: null }))
     },
 
     async putAside() {

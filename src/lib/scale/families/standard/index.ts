@@ -16,6 +16,7 @@ import { CHANGE_COUNTER, CONTROL_POINT, openUserSlots } from './userSlots'
 
 const NAMES = /\bS?BF ?\d{2,3}\b|UC-352/i
 const BEURER_COMPANY_ID = [0x11, 0x06]
+const STALE_CLOCK_MS = 2000
 const BURST_GAP_MS = 1500
 const RESULT_DUE_MS = 30_000
 const STAY_MS = 60_000
@@ -55,7 +56,10 @@ async function open(visit: Visit): Promise<void> {
     if (resultCount > before) await collectStored()
   }
 
+  const startedAt = Date.now()
   await setClock(link)
+  // The first write can wait half a minute for pairing.
+  if (Date.now() - startedAt > STALE_CLOCK_MS) await setClock(link)
   const [hearsComposition, hearsWeight] = await Promise.all([
     subscribe(find(COMPOSITION), (frame) =>
       joiner.addComposition(decodeComposition(frame)),
