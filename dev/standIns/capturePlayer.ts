@@ -13,7 +13,7 @@ import type { Peer, StandInRadio } from './standInRadio'
 const ADVERTISE_EVERY_MS = 100
 const STAY_AWAKE_MS = 40_000
 
-export function fromHex(hex: string): Uint8Array {
+function fromHex(hex: string): Uint8Array {
   return Uint8Array.from(hex.match(/../g) ?? [], (pair) => parseInt(pair, 16))
 }
 

@@ -147,6 +147,10 @@ export const scaleStore = defineStore<ScaleState>((app, set, get) => {
         selectActiveProfile(now)?.id !== selectActiveProfile(before)?.id
       // Such a scale weighs for whoever consented last.
       if (changed && users.usesSlots()) reconnect()
+      for (const { profileId } of get().slotProblems) {
+        const isGone = !now.profiles.some(({ id }) => id === profileId)
+        if (isGone) showProblem(profileId)
+      }
     }),
   )
 

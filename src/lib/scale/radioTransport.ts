@@ -44,7 +44,8 @@ export function createRadioTransport(
         else onEvent(event)
       }
 
-      const plan = { radio, device: scale, users, open: openByFamily }
+      const device = { deviceId: scale.deviceId, name: scale.name }
+      const plan = { radio, device, users, open: openByFamily }
       const visits = planVisits(plan, onVisitEvent)
 
       const stopScan = radio.scan({
@@ -56,6 +57,8 @@ export function createRadioTransport(
         onAdvertisement(advertisement) {
           // A neighbour's scale sends identical frames.
           if (advertisement.deviceId !== scale.deviceId) return
+          // Some models differ by name alone, which may not have been heard at pairing.
+          device.name = advertisement.name ?? device.name
           const heard = readBroadcast(advertisement)
           if (!heard) return broadcasts ? undefined : visits.knock()
           // A frame outranks the services that the scale was paired by.

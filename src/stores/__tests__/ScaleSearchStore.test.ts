@@ -107,6 +107,23 @@ describe('pairing', () => {
     expect([scales().scale.kind, scale.connections]).toEqual(['xiaomi', 0])
   })
 
+  it('catches a Renpho scale that was paired before its name was heard', async () => {
+    const { radio, scales, weighIn } = await openBathroom()
+    simulateScale(radio, {
+      name: 'Renpho-Scale',
+      services: { '181d': ['2a9d'] },
+    })
+    await scales().pair({
+      kind: 'standard_ws',
+      family: 'standard',
+      deviceId: 'scale',
+      name: 'Scale',
+    })
+    weighIn().setListening(true)
+    await wait(1000)
+    expect(scales().link).toBe('unsupported')
+  })
+
   it('reports a failed connection', async () => {
     const { pair, search } = await openBathroom()
     expect(await pair({ serviceUuids: ['181d'] })).toBe(false)

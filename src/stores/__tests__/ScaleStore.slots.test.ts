@@ -126,6 +126,12 @@ describe('a wrong code', () => {
     expect(room.weighIn().phase).toBe('locked')
   })
 
+  it('goes with the profile', async () => {
+    const { app, scales, profileId } = await refused()
+    await profileStore(app).getState().remove(profileId)
+    expect(scales().slotProblems).toEqual([])
+  })
+
   it('refuses a code that no scale can hold', async () => {
     const { scales, profileId } = await refused()
     await expect(
