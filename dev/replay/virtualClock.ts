@@ -8,6 +8,8 @@ export async function onVirtualClock<T>(
     now,
     toFake: [
       'Date',
+      // Or a slow machine would make a long loop yield to a timer that nobody runs.
+      'performance',
       'setTimeout',
       'clearTimeout',
       'setInterval',
