@@ -12,6 +12,9 @@ function createMetroConfig(projectRoot) {
     transform: { experimentalImportSupport: true, inlineRequires: true },
   })
 
+  // Browsers compile a function in brackets while it downloads, off the main thread.
+  config.transformer.minifierConfig.output.wrap_func_args = true
+
   return config
 }
 

@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactNode, Suspense, useState } from 'react'
+import { type ComponentType, type ReactNode, useState } from 'react'
 import {
   Pressable,
   ScrollView,
@@ -13,7 +13,7 @@ import { useStore } from 'zustand'
 import { Palette } from '@/constants/Palette'
 import { Size } from '@/constants/Tokens'
 import { SchemeContext, useSystemScheme } from '@/hooks/useColors'
-import { lazyExport } from '@/utils/lazyExport'
+import { lazyExport } from '@/components/common/lazyExport'
 
 import type { PanelProps } from './types'
 
@@ -62,9 +62,7 @@ export function withDeveloperPanel(
               keyboardShouldPersistTaps="handled"
             >
               <SchemeContext value={scheme}>
-                <Suspense>
-                  <Panel {...props} />
-                </Suspense>
+                <Panel {...props} />
               </SchemeContext>
             </ScrollView>
           )}

@@ -2,10 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { ReactNode } from 'react'
 
 import { UnderDockContext } from '@/components/common/Frame'
-import { WhenLoaded } from '@/components/common/Loading'
+import { guardScreen } from '@/components/common/CrashGuard'
 import { Dock } from '@/components/navigation/Dock'
 import type { TabRoutes } from '@/types/navigation'
-import { lazyExport } from '@/utils/lazyExport'
+import { lazyExport } from '@/components/common/lazyExport'
 
 import { MeasureScreen } from './screens/MeasureScreen'
 
@@ -13,12 +13,15 @@ const Tabs = createBottomTabNavigator<TabRoutes>()
 
 const Trends = lazyExport(
   'TrendsScreen',
-  () => import('./screens/TrendsScreen'),
+  () => import('./screens/historyScreens'),
 )
-const Tools = lazyExport('ToolsScreen', () => import('./screens/ToolsScreen'))
+const Tools = lazyExport(
+  'ToolsScreen',
+  () => import('./screens/historyScreens'),
+)
 const Profile = lazyExport(
   'ProfileScreen',
-  () => import('./screens/ProfileScreen'),
+  () => import('./screens/settingsScreens'),
 )
 
 export function HomeTabs(): ReactNode {
@@ -26,7 +29,7 @@ export function HomeTabs(): ReactNode {
     <UnderDockContext value>
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={WhenLoaded}
+        screenLayout={guardScreen}
         tabBar={(props) => <Dock {...props} />}
       >
         <Tabs.Screen name="Measure" component={MeasureScreen} />

@@ -1,34 +1,35 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { memo, type ReactNode } from 'react'
 
-import { WhenLoaded } from '@/components/common/Loading'
+import { guardScreen } from '@/components/common/CrashGuard'
 import type { StackRoutes } from '@/types/navigation'
-import { lazyExport } from '@/utils/lazyExport'
+import { lazyExport } from '@/components/common/lazyExport'
 
 import { HomeTabs } from './HomeTabs'
+import { OnboardingScreen } from './screens/OnboardingScreen'
 
 const Stack = createNativeStackNavigator<StackRoutes>()
 
-const About = lazyExport('AboutScreen', () => import('./screens/AboutScreen'))
+const About = lazyExport(
+  'AboutScreen',
+  () => import('./screens/settingsScreens'),
+)
 const Backup = lazyExport(
   'BackupScreen',
-  () => import('./screens/BackupScreen'),
+  () => import('./screens/settingsScreens'),
 )
 const Import = lazyExport(
   'ImportScreen',
-  () => import('./screens/ImportScreen'),
+  () => import('./screens/settingsScreens'),
 )
-const Onboarding = lazyExport(
-  'OnboardingScreen',
-  () => import('./screens/OnboardingScreen'),
-)
+
 const Paywall = lazyExport(
   'PaywallScreen',
   () => import('./screens/PaywallScreen'),
 )
 const Privacy = lazyExport(
   'PrivacyScreen',
-  () => import('./screens/PrivacyScreen'),
+  () => import('./screens/settingsScreens'),
 )
 const ProfileEditor = lazyExport(
   'ProfileEditorScreen',
@@ -40,15 +41,15 @@ const Report = lazyExport(
 )
 const ScaleHelp = lazyExport(
   'ScaleHelpScreen',
-  () => import('./screens/ScaleHelpScreen'),
+  () => import('./screens/scaleScreens'),
 )
 const ScaleSetup = lazyExport(
   'ScaleSetupScreen',
-  () => import('./screens/ScaleSetupScreen'),
+  () => import('./screens/scaleScreens'),
 )
 const ScaleSlot = lazyExport(
   'ScaleSlotScreen',
-  () => import('./screens/ScaleSlotScreen'),
+  () => import('./screens/scaleScreens'),
 )
 
 /** Without a profile the first group is gone, so the app opens on, or falls back to, Onboarding. */
@@ -60,7 +61,7 @@ export const RootStack = memo(function RootStack({
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={WhenLoaded}
+      screenLayout={guardScreen}
     >
       {onboarded && (
         <>
@@ -78,7 +79,7 @@ export const RootStack = memo(function RootStack({
           />
         </>
       )}
-      <Stack.Screen name="Onboarding" component={Onboarding} />
+      <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="ScaleSetup" component={ScaleSetup} />
       <Stack.Screen name="ScaleHelp" component={ScaleHelp} />
       <Stack.Screen name="Backup" component={Backup} />

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next'
 
 import { SheetHost } from '@/components/common/SheetHost'
 import { Toasts } from '@/components/common/Toasts'
+import { WhenReady } from '@/components/common/WhenReady'
 import {
   WeighInDirector,
   type WeighInPlace,
@@ -61,17 +62,19 @@ function Screens(): ReactNode {
       onStateChange={(state) => setPlace(placeIn(state))}
     >
       <RootStack onboarded={onboarded} />
-      <WeighInDirector place={place} />
-      <Toasts />
-      <SheetHost />
+      <WhenReady>
+        <WeighInDirector place={place} />
+        <Toasts />
+        <SheetHost />
+        <Chores />
+      </WhenReady>
     </NavigationContainer>
   )
 }
 
-/** The running app: its screens, and the chores of launching and of coming back to it. */
-export function Shell(): ReactNode {
+/** What is done at launch, and on coming back to the app. */
+function Chores(): null {
   const { app } = useApp()
-  const theme = useSelect(settingsStore, (state) => state.theme)
   const foreground = useForeground()
 
   useEffect(() => {
@@ -85,6 +88,12 @@ export function Shell(): ReactNode {
     void healthSyncStore(app).getState().resume()
   }, [app, foreground])
 
+  return null
+}
+
+/** The running app. */
+export function Shell(): ReactNode {
+  const theme = useSelect(settingsStore, (state) => state.theme)
   return (
     <Themed choice={theme}>
       <Screens />

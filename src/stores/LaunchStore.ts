@@ -34,19 +34,22 @@ export function createLaunchStore(
   const inTurn = createSerial()
   let runs = 0
 
+  async function show(app: App): Promise<void> {
+    await ready
+    store.setState({ running: { app, number: ++runs, restart }, failure: null })
+    // Lets the screen draw before more is read.
+    await new Promise((resume) => setTimeout(resume))
+  }
+
   function launch(prepare?: () => Promise<void>): Promise<void> {
     return inTurn(async () => {
       store.getState().running?.app.close()
       store.setState({ running: null })
       try {
         await prepare?.()
-        const [app] = await Promise.all([openApp(services), ready])
-        store.setState({
-          running: { app, number: ++runs, restart },
-          failure: null,
-        })
+        await openApp(services, show)
       } catch (error) {
-        store.setState({ failure: messageFor(error) })
+        store.setState({ running: null, failure: messageFor(error) })
       }
     })
   }

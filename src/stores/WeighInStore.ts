@@ -140,10 +140,7 @@ export const weighInStore = defineStore<WeighInView & WeighInActions>(
       lastSaved: null,
 
       async recover() {
-        const [left] = await Promise.all([
-          database.readNote(HELD).catch(() => []),
-          scales.getState().load(),
-        ])
+        const left = await database.readNote(HELD).catch(() => [])
         for (const held of left) {
           const isSaved = held.ownerId && (await fileUnseen(database, held))
           if (!isSaved) onUnclaimed(held)

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Screen } from '@/components/common/Screen'
+import { WhenReady } from '@/components/common/WhenReady'
 import { DemoControls } from '@/components/measure/DemoControls'
 import { LastWeighInCard } from '@/components/measure/LastWeighInCard'
 import { LiveDial } from '@/components/measure/LiveDial'
@@ -46,17 +47,19 @@ export function MeasureScreen(): ReactNode {
       </Text>
       <LiveDial />
       <ScaleHint />
-      <UnclaimedNotice />
-      <SlotNotice />
-      {usesDemo && demoScale && (
-        <DemoControls key={weightUnit} demoScale={demoScale} />
-      )}
-      <LastWeighInCard />
-      <Button
-        label={t('measure.byHand')}
-        look="plain"
-        onPress={addMeasurement}
-      />
+      <WhenReady>
+        <UnclaimedNotice />
+        <SlotNotice />
+        {usesDemo && demoScale && (
+          <DemoControls key={weightUnit} demoScale={demoScale} />
+        )}
+        <LastWeighInCard />
+        <Button
+          label={t('measure.byHand')}
+          look="plain"
+          onPress={addMeasurement}
+        />
+      </WhenReady>
     </Screen>
   )
 }

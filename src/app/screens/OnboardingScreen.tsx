@@ -4,11 +4,16 @@ import { useTranslation } from 'react-i18next'
 import { StepHeader } from '@/components/onboarding/StepHeader'
 import { UnitsStep } from '@/components/onboarding/UnitsStep'
 import { WelcomeStep } from '@/components/onboarding/WelcomeStep'
-import { ProfileForm } from '@/components/profiles/ProfileForm'
 import { useActions } from '@/hooks/useApp'
 import type { ProfileInput } from '@/lib/validators'
 import { profileStore } from '@/stores/ProfileStore'
 import type { ScreenProps } from '@/types/navigation'
+import { lazyExport } from '@/components/common/lazyExport'
+
+const ProfileForm = lazyExport(
+  'ProfileForm',
+  () => import('@/components/profiles/ProfileForm'),
+)
 
 /** Each step is pushed on the stack, so the system's Back works between them. */
 export function OnboardingScreen({

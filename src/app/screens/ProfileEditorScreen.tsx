@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useConfirm } from '@/components/common/Confirm'
@@ -20,8 +20,14 @@ export function ProfileEditorScreen({
   const { t } = useTranslation()
   const { add, choose, update, remove, countRecords } = useActions(profileStore)
   const confirm = useConfirm()
+  const stored = useProfile(route.params?.profileId)
   // Held, so that the screen does not turn into "Add profile" while it leaves after a delete.
-  const [original] = useState(useProfile(route.params?.profileId))
+  const [original] = useState(stored)
+  const deleted = !!original && !stored
+
+  useEffect(() => {
+    if (deleted) navigation.goBack()
+  }, [deleted, navigation])
 
   async function create(input: ProfileInput): Promise<void> {
     choose((await add(input)).id)
@@ -53,11 +59,7 @@ export function ProfileEditorScreen({
       }),
       message: t('profiles.deleteMessage'),
       yes: t('common.delete'),
-      async action() {
-        await remove(id)
-        // With the last profile this screen goes by itself.
-        if (navigation.isFocused()) navigation.goBack()
-      },
+      action: () => remove(id),
     })
   }
 

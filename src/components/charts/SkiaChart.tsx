@@ -18,12 +18,16 @@ import type { TrendChartProps } from './chartProps'
 const AT_REST = { x: 0, y: { value: 0, measured: 0, estimated: 0, trend: 0 } }
 const Y_KEYS = Object.keys(AT_REST.y) as (keyof typeof AT_REST.y)[]
 // Room for the top label, and for a dot on the first or last day.
-const PADDING = { top: 8 }
+const PADDING = { top: 12 }
 const MARGINS = { left: 6, right: 6 }
 // A sideways drag moves the crosshair, and a vertical one still scrolls the list.
 const DRAG = { pan: { activeOffsetX: [-4, 4] as [number, number] } }
 
-function SkiaChart({ chart, color, onScrub }: TrendChartProps): ReactNode {
+export const SkiaChart = memo(function SkiaChart({
+  chart,
+  color,
+  onScrub,
+}: TrendChartProps): ReactNode {
   const colors = useColors()
   const font = useFont(Lato_400Regular, 12)
   const { state, isActive } = useChartPressState(AT_REST)
@@ -119,7 +123,4 @@ function SkiaChart({ chart, color, onScrub }: TrendChartProps): ReactNode {
       }}
     </CartesianChart>
   )
-}
-
-// The default export is what Skia's loader asks for.
-export default memo(SkiaChart)
+})

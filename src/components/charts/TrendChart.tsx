@@ -1,1 +1,1 @@
-export { default as TrendChart } from './SkiaChart'
+export { SkiaChart as TrendChart } from './SkiaChart'

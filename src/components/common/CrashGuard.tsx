@@ -1,4 +1,4 @@
-import { Component, type ReactNode } from 'react'
+import { Component, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
@@ -56,6 +56,11 @@ export class CrashGuard extends Component<Props, State> {
       )
     )
   }
+}
+
+/** For a navigator: one screen's failure leaves the others, and the dock, working. */
+export function guardScreen({ children }: Props): ReactElement {
+  return <CrashGuard>{children}</CrashGuard>
 }
 
 const styles = StyleSheet.create({

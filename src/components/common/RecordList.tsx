@@ -5,11 +5,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
 import { Divider } from '@/components/ui/ListRow'
 import { Text } from '@/components/ui/Text'
+import type { ColorToken } from '@/constants/Palette'
 import { Radius, Space } from '@/constants/Tokens'
 import { useColors } from '@/hooks/useColors'
+import type { RecordRowView } from '@/types/display'
 
 import { useScrollProps } from './Frame'
-import { SwipeToDelete } from './SwipeToDelete'
+import { SwipeRow } from './SwipeRow'
 
 // Left on, a row added at the top would land above the visible area.
 const FREE_POSITION = { disabled: true }
@@ -23,7 +25,9 @@ interface Props<T> {
   /** Neighbours in the same group share a card. */
   groupOf: (record: T) => string
   nameGroup: (group: string) => string
-  renderRecord: (record: T, previous: T | undefined) => ReactNode
+  present: (record: T, previous: T | undefined) => RecordRowView
+  color: ColorToken
+  onOpen: (record: T) => void
   onDelete: (record: T) => void
   onEndReached: () => void
 }
@@ -34,7 +38,9 @@ export function RecordList<T extends { id: string }>({
   header,
   groupOf,
   nameGroup,
-  renderRecord,
+  present,
+  color,
+  onOpen,
   onDelete,
   onEndReached,
 }: Props<T>): ReactNode {
@@ -64,14 +70,28 @@ export function RecordList<T extends { id: string }>({
             ]}
           >
             {!opens && <Divider />}
-            <SwipeToDelete id={item.id} onDelete={() => onDelete(item)}>
-              {renderRecord(item, older)}
-            </SwipeToDelete>
+            <SwipeRow
+              {...present(item, older)}
+              id={item.id}
+              color={color}
+              onPress={() => onOpen(item)}
+              onDelete={() => onDelete(item)}
+            />
           </View>
         </>
       )
     },
-    [newestFirst, groupOf, nameGroup, renderRecord, onDelete, panel, hairline],
+    [
+      newestFirst,
+      groupOf,
+      nameGroup,
+      present,
+      color,
+      onOpen,
+      onDelete,
+      panel,
+      hairline,
+    ],
   )
 
   return (

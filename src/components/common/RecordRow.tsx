@@ -6,12 +6,12 @@ import { Text } from '@/components/ui/Text'
 import type { ColorToken } from '@/constants/Palette'
 import type { RecordRowView } from '@/types/display'
 
-interface Props extends RecordRowView {
+export interface RecordRowProps extends RecordRowView {
   color: ColorToken
   onPress: () => void
 }
 
-export function RecordRow({ value, note, ...row }: Props): ReactNode {
+export function RecordRow({ value, note, ...row }: RecordRowProps): ReactNode {
   return (
     <ListRow
       {...row}

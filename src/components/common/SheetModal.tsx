@@ -21,7 +21,7 @@ import { useColors } from '@/hooks/useColors'
 import { useReducedMotion } from '@/hooks/useMotion'
 import { sheetStore } from '@/stores/SheetStore'
 
-import { WhenLoaded } from './Loading'
+import { CrashGuard } from './CrashGuard'
 
 /** The app's one modal, showing the top sheet. */
 export function SheetModal(): ReactNode {
@@ -105,7 +105,7 @@ export function SheetModal(): ReactNode {
                     />
                   </Row>
                 )}
-                <WhenLoaded>{sheet.content}</WhenLoaded>
+                <CrashGuard>{sheet.content}</CrashGuard>
               </Column>
             ))}
           </ScrollView>

@@ -5,13 +5,16 @@ import { useTranslation } from 'react-i18next'
 import { useConfirm } from '@/components/common/Confirm'
 
 /** Asks before going back from a screen whose form has unsaved changes. */
-export function useLeaveGuard(form: Pick<AnyFormApi, 'store'>): void {
+export function useLeaveGuard(
+  form: Pick<AnyFormApi, 'store'>,
+  enabled: boolean,
+): void {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const confirm = useConfirm()
   const changed = useStore(form.store, (state) => !state.isDefaultValue)
 
-  usePreventRemove(changed, async ({ data }) => {
+  usePreventRemove(enabled && changed, async ({ data }) => {
     const answer = form.store.state.isSubmitting
       ? 'yes'
       : await confirm({

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { RecordList } from '@/components/common/RecordList'
-import { RecordRow } from '@/components/common/RecordRow'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { Column } from '@/components/ui/Layout'
@@ -99,13 +98,11 @@ export function LogTool({
       header={header}
       groupOf={dayOfLog}
       nameGroup={(day) => nameDay(day, today)}
-      renderRecord={(log) => (
-        <RecordRow
-          {...presentLogRow(log, bodyOn(owner, dayOfLog(log)), quantities)}
-          color={color}
-          onPress={() => edit(log)}
-        />
-      )}
+      present={(log) =>
+        presentLogRow(log, bodyOn(owner, dayOfLog(log)), quantities)
+      }
+      color={color}
+      onOpen={edit}
       onDelete={remove}
       onEndReached={loadMore}
     />

@@ -11,6 +11,7 @@ import { Duration, Space } from '@/constants/Tokens'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useSelect } from '@/hooks/useApp'
 import { useQuantities } from '@/hooks/useHousehold'
+import { useTween } from '@/hooks/useMotion'
 import {
   type AmountPart,
   amountParts,

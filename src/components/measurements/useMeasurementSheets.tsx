@@ -5,7 +5,7 @@ import { useActions } from '@/hooks/useApp'
 import { useActiveProfile } from '@/hooks/useHousehold'
 import type { Measurement } from '@/lib/validators'
 import { sheetStore } from '@/stores/SheetStore'
-import { lazyExport } from '@/utils/lazyExport'
+import { lazyExport } from '@/components/common/lazyExport'
 
 const AddSheet = lazyExport('AddSheet', () => import('./MeasurementSheets'))
 const EditSheet = lazyExport('EditSheet', () => import('./MeasurementSheets'))

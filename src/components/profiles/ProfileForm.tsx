@@ -45,7 +45,10 @@ export function ProfileForm({
   const [rules] = useState(() => profileForm(quantities, household, original))
   const { form, saving } = useRuledForm(rules, onSave)
   const values = useStore(form.store, (state) => state.values)
-  useLeaveGuard(form)
+  useLeaveGuard(
+    form,
+    !original || household.some(({ id }) => id === original.id),
+  )
 
   function keepModePossible({ value: sex }: { value: string }): void {
     if (!modesFor(sex).includes(values.mode))

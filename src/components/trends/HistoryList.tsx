@@ -2,7 +2,6 @@ import { type ReactElement, type ReactNode, useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { RecordList } from '@/components/common/RecordList'
-import { RecordRow } from '@/components/common/RecordRow'
 import { useEditMeasurement } from '@/components/measurements/useMeasurementSheets'
 import { useActions } from '@/hooks/useApp'
 import { useToday } from '@/hooks/useClock'
@@ -52,19 +51,10 @@ export function HistoryList({
     [newestMonth, t],
   )
 
-  const renderRecord = useCallback(
-    (measurement: Measurement, previous?: Measurement) => (
-      <RecordRow
-        {...presentHistoryRow(measurement, previous, {
-          metric,
-          quantities,
-          today,
-        })}
-        color="inkSoft"
-        onPress={() => edit(measurement)}
-      />
-    ),
-    [metric, quantities, today, edit],
+  const present = useCallback(
+    (measurement: Measurement, previous?: Measurement) =>
+      presentHistoryRow(measurement, previous, { metric, quantities, today }),
+    [metric, quantities, today],
   )
 
   return (
@@ -73,7 +63,9 @@ export function HistoryList({
       header={header}
       groupOf={monthOf}
       nameGroup={nameMonth}
-      renderRecord={renderRecord}
+      present={present}
+      color="inkSoft"
+      onOpen={edit}
       onDelete={remove}
       onEndReached={() =>
         load(profileId, (read) => read.length >= records.length + ROWS_PER_LOAD)

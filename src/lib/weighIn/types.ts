@@ -50,7 +50,7 @@ export interface WeighInView {
 
 /** None of these rejects: a failure shows on the sheet, or leaves the reading unclaimed. */
 export interface WeighInActions {
-  /** At launch, before the first screen: reads the paired scale and what a killed app left. */
+  /** At launch, before listening: takes up what a killed app left. */
   recover: () => Promise<void>
   setListening: (listening: boolean) => void
   /** For a result that was heard by another route, as during a recording. */

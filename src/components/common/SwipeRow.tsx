@@ -7,17 +7,18 @@ import Swipeable, {
 import { Icon } from '@/components/ui/Icon'
 import { useColors } from '@/hooks/useColors'
 
+import { RecordRow, type RecordRowProps } from './RecordRow'
+
 const ACTION_WIDTH = 96
 
-interface Props {
+interface Props extends RecordRowProps {
   /** The record in this row. The list recycles rows, and a swipe must not pass to the next one. */
   id: string
   onDelete: () => void
-  children: ReactNode
 }
 
-/** A shortcut only: the sheet behind each row has a Delete button. */
-export function SwipeToDelete({ id, onDelete, children }: Props): ReactNode {
+/** A row that a swipe deletes. The swipe is a shortcut: the sheet behind each row has a Delete button. */
+export function SwipeRow({ id, onDelete, onPress, ...row }: Props): ReactNode {
   const { alarm, panel } = useColors()
   const swipeable = useRef<SwipeableMethods>(null)
   const swiped = useRef(false)
@@ -34,6 +35,7 @@ export function SwipeToDelete({ id, onDelete, children }: Props): ReactNode {
       rightThreshold={ACTION_WIDTH * 0.75}
       childrenContainerStyle={{ backgroundColor: panel }}
       onSwipeableOpenStartDrag={() => (swiped.current = true)}
+      onSwipeableClose={() => (swiped.current = false)}
       onSwipeableWillOpen={() => {
         onDelete()
         swipeable.current?.close()
@@ -44,7 +46,8 @@ export function SwipeToDelete({ id, onDelete, children }: Props): ReactNode {
         </View>
       )}
     >
-      {children}
+      {/* In a browser, a drag ends in a click. */}
+      <RecordRow {...row} onPress={() => !swiped.current && onPress()} />
     </Swipeable>
   )
 }
