@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs'
 import path from 'node:path'
 
+export const PHONE = { width: 390, height: 844 }
+
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome']
 
 export function findChromium(): string {
