@@ -8,18 +8,14 @@ import {
 } from '@/lib/goalPlan/plan'
 import { type GoalProgress, goalProgress } from '@/lib/goalPlan/progress'
 import { bodyOn } from '@/lib/measurements/compose'
-import {
-  countedRecords,
-  TREND_RUN_UP_DAYS,
-  trendWeights,
-} from '@/lib/trends/trendWeight'
+import { TREND_RUN_UP_DAYS, trendWeights } from '@/lib/trends/trendWeight'
 import type { Goal, Profile } from '@/lib/validators'
 import { goalsOf, goalStore } from '@/stores/GoalStore'
 
 import { useMayUse } from './useAccess'
 import { useSelect } from './useApp'
 import { useToday } from './useClock'
-import { useHistory } from './useHistory'
+import { useCountedHistory } from './useHistory'
 
 export interface ActiveGoal {
   goal: Goal
@@ -43,21 +39,23 @@ export function useGoal(profile: Profile): GoalStanding {
     () => goalsOf(everyones, profile.id),
     [everyones, profile.id],
   )
-  const { records } = useHistory(profile.id, goals.length && TREND_RUN_UP_DAYS)
+  const records = useCountedHistory(
+    profile.id,
+    goals.length && TREND_RUN_UP_DAYS,
+  )
   const allowed = useMayUse('goalPlan')
   const today = useToday()
 
   return useMemo(() => {
     const body = bodyOn(profile, today)
     const paused = whyNoPlan(body)
-    const counted = countedRecords(records)
-    const weightKg = counted.at(-1)?.weightKg
+    const weightKg = records.at(-1)?.weightKg
     const start = weightKg === undefined ? null : { body, weightKg, today }
     const [goal] = goals
     if (!goal || !start || paused || !allowed)
       return { goals, paused, start, active: null }
 
-    const trendKg = trendWeights(counted).at(-1) ?? start.weightKg
+    const trendKg = trendWeights(records).at(-1) ?? start.weightKg
     const progress = goalProgress(goal, { ...start, trendKg })
     const plan = progress.leftKg > 0 ? planGoal(goal, start) : null
     return { goals, paused, start, active: { goal, progress, plan } }

@@ -1,27 +1,55 @@
 import { useEffect } from 'react'
+import { useShallow } from 'zustand/react/shallow'
 
 import type { Series } from '@/lib/storage/types'
 import { DAY_MS } from '@/lib/time/days'
+import { countedRecords } from '@/lib/trends/trendWeight'
 import type { Measurement } from '@/lib/validators'
 import { measurementStore } from '@/stores/MeasurementStore'
 
 import { useActions, useSelect } from './useApp'
+import { useToday } from './useClock'
 
 const NONE: Series<Measurement> = { records: [], complete: true }
 
-/** A profile's weigh-ins, reaching back at least `days` once they have been read from disk. */
-export function useHistory(profileId: string, days = 0): Series<Measurement> {
-  const { load } = useActions(measurementStore)
-  const history = useSelect(
+/** As much of a profile's history as is in memory. */
+export function useHistory(profileId: string): Series<Measurement> {
+  return useSelect(
     measurementStore,
     (state) => state.histories[profileId] ?? NONE,
   )
+}
+
+/**
+ * The weigh-ins that count for charts and goals: those of the last `days`, and the
+ * one before them. The list stays the same while older months are being read.
+ */
+export function useCountedHistory(
+  profileId: string,
+  days: number,
+): readonly Measurement[] {
+  const { load } = useActions(measurementStore)
+  const since = Date.parse(useToday()) - days * DAY_MS
+  const enough = useSelect(measurementStore, ({ histories }) => {
+    const { records, complete } = histories[profileId] ?? NONE
+    return days === 0 || complete || (records[0]?.takenAt ?? Infinity) < since
+  })
 
   useEffect(() => {
-    if (days === 0 || history.complete) return
-    const since = Date.now() - days * DAY_MS
-    void load(profileId, ([oldest]) => !!oldest && oldest.takenAt < since)
-  }, [load, profileId, days, history.complete])
+    if (!enough)
+      void load(profileId, ([oldest]) => !!oldest && oldest.takenAt < since)
+  }, [load, profileId, since, enough])
 
-  return history
+  return useSelect(
+    measurementStore,
+    useShallow(({ histories }) => {
+      const counted = countedRecords((histories[profileId] ?? NONE).records)
+      return counted.slice(
+        Math.max(
+          0,
+          counted.findLastIndex(({ takenAt }) => takenAt < since),
+        ),
+      )
+    }),
+  )
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react'
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
@@ -16,12 +16,14 @@ import { SwipeRow } from './SwipeRow'
 // Left on, a row added at the top would land above the visible area.
 const FREE_POSITION = { disabled: true }
 
-const idOf = ({ id }: { id: string }): string => id
+interface Identified {
+  id: string
+}
 
-interface Props<T> {
-  /** Oldest first, as stored. The list shows the newest first. */
-  records: readonly T[]
-  header: ReactElement
+const idOf = ({ id }: Identified): string => id
+
+/** While these stay the same, a row is drawn again only when its record changes. */
+interface Rules<T> {
   /** Neighbours in the same group share a card. */
   groupOf: (record: T) => string
   nameGroup: (group: string) => string
@@ -29,78 +31,90 @@ interface Props<T> {
   color: ColorToken
   onOpen: (record: T) => void
   onDelete: (record: T) => void
+}
+
+interface CellProps<T> extends Rules<T> {
+  record: T
+  newer: T | undefined
+  older: T | undefined
+}
+
+function PlainCell<T extends Identified>(props: CellProps<T>): ReactNode {
+  const {
+    record,
+    newer,
+    older,
+    groupOf,
+    nameGroup,
+    present,
+    color,
+    onOpen,
+    onDelete,
+  } = props
+  const { panel, hairline } = useColors()
+  const group = groupOf(record)
+  const opens = !newer || groupOf(newer) !== group
+  const closes = !older || groupOf(older) !== group
+  return (
+    <>
+      {opens && (
+        <Text variant="overline" level={2} style={styles.group}>
+          {nameGroup(group)}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.cell,
+          { backgroundColor: panel, borderColor: hairline },
+          opens && styles.opens,
+          closes && styles.closes,
+        ]}
+      >
+        {!opens && <Divider />}
+        <SwipeRow
+          {...present(record, older)}
+          id={record.id}
+          color={color}
+          onPress={() => onOpen(record)}
+          onDelete={() => onDelete(record)}
+        />
+      </View>
+    </>
+  )
+}
+
+const Cell = memo(PlainCell) as typeof PlainCell
+
+interface Props<T> extends Rules<T> {
+  /** Oldest first, as stored. The list shows the newest first. */
+  records: readonly T[]
+  header: ReactElement
   onEndReached: () => void
 }
 
 /** A screen's scrolling body: a header, then dated records in cards, each with swipe to delete. */
-export function RecordList<T extends { id: string }>({
+export function RecordList<T extends Identified>({
   records,
   header,
-  groupOf,
-  nameGroup,
-  present,
-  color,
-  onOpen,
-  onDelete,
   onEndReached,
+  ...rules
 }: Props<T>): ReactNode {
-  const { panel, hairline } = useColors()
   const scrollProps = useScrollProps()
   const newestFirst = useMemo(() => records.toReversed(), [records])
-
-  const renderItem = useCallback(
-    ({ item, index }: { item: T; index: number }) => {
-      const group = groupOf(item)
-      const [newer, older] = [newestFirst[index - 1], newestFirst[index + 1]]
-      const opens = !newer || groupOf(newer) !== group
-      const closes = !older || groupOf(older) !== group
-      return (
-        <>
-          {opens && (
-            <Text variant="overline" level={2} style={styles.group}>
-              {nameGroup(group)}
-            </Text>
-          )}
-          <View
-            style={[
-              styles.cell,
-              { backgroundColor: panel, borderColor: hairline },
-              opens && styles.opens,
-              closes && styles.closes,
-            ]}
-          >
-            {!opens && <Divider />}
-            <SwipeRow
-              {...present(item, older)}
-              id={item.id}
-              color={color}
-              onPress={() => onOpen(item)}
-              onDelete={() => onDelete(item)}
-            />
-          </View>
-        </>
-      )
-    },
-    [
-      newestFirst,
-      groupOf,
-      nameGroup,
-      present,
-      color,
-      onOpen,
-      onDelete,
-      panel,
-      hairline,
-    ],
-  )
-
   return (
     <GestureHandlerRootView>
       <FlashList
         {...scrollProps}
         data={newestFirst}
         keyExtractor={idOf}
-        renderItem={renderItem}
+        renderItem={({ item, index }) => (
+          <Cell
+            {...rules}
+            record={item}
+            newer={newestFirst[index - 1]}
+            older={newestFirst[index + 1]}
+          />
+        )}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={FREE_POSITION}
         onEndReached={onEndReached}

@@ -1,8 +1,7 @@
 import { createFormHookContexts, useStore } from '@tanstack/react-form'
 import type { TextInput } from 'react-native'
 
-export const { fieldContext, formContext, useFieldContext } =
-  createFormHookContexts()
+export const contexts = createFormHookContexts()
 
 type Focusable = Pick<TextInput, 'focus'>
 
@@ -28,7 +27,7 @@ export interface BoundField<Value> {
 }
 
 export function useBoundField<Value>(): BoundField<Value> {
-  const field = useFieldContext<Value>()
+  const field = contexts.useFieldContext<Value>()
   const { form } = field
   const { value, meta } = useStore(field.store, (state) => state)
   const submitted = useStore(

@@ -3,13 +3,12 @@ import { createFormHook, revalidateLogic } from '@tanstack/react-form'
 import { useTask } from '@/hooks/useTask'
 import type { FormRules } from '@/lib/forms/types'
 
-import { fieldContext, formContext, inputsOf } from './formContext'
+import { contexts, inputsOf } from './formContext'
 import { DayField, MomentField, SegmentsField } from './pickedFields'
 import { AmountField, TextField } from './textFields'
 
 const { useAppForm } = createFormHook({
-  fieldContext,
-  formContext,
+  ...contexts,
   fieldComponents: {
     AmountField,
     DayField,

@@ -5,7 +5,8 @@ import { RecordList } from '@/components/common/RecordList'
 import { useEditMeasurement } from '@/components/measurements/useMeasurementSheets'
 import { useActions } from '@/hooks/useApp'
 import { useToday } from '@/hooks/useClock'
-import { useQuantities } from '@/hooks/useHousehold'
+import { useHistory } from '@/hooks/useHistory'
+import { useActiveProfile, useQuantities } from '@/hooks/useHousehold'
 import { useMeasurementChanges } from '@/hooks/useMeasurementChanges'
 import type { MetricKey } from '@/lib/bodyComposition/healthyRanges'
 import { dayOf } from '@/lib/time/days'
@@ -21,19 +22,14 @@ function monthOf({ takenAt, utcOffsetMin }: Measurement): string {
 }
 
 interface Props {
-  profileId: string
-  records: readonly Measurement[]
   metric: MetricKey
   header: ReactElement
 }
 
-export function HistoryList({
-  profileId,
-  records,
-  metric,
-  header,
-}: Props): ReactNode {
+export function HistoryList({ metric, header }: Props): ReactNode {
   const { t } = useTranslation()
+  const profileId = useActiveProfile().id
+  const { records } = useHistory(profileId)
   const { load } = useActions(measurementStore)
   const { remove } = useMeasurementChanges()
   const edit = useEditMeasurement('history')
