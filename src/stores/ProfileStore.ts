@@ -13,7 +13,7 @@ import { createPacer } from '@/utils/pacer'
 
 import { defineStore, followDatabase } from './defineStore'
 
-export interface RecordCounts {
+interface RecordCounts {
   measurements: number
   logs: number
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 
 import { defineStore } from './defineStore'
 
-export interface Sheet {
+interface Sheet {
   title: string
   content: ReactNode
   /**
@@ -15,7 +15,7 @@ export interface Sheet {
   onCancel?: () => void
 }
 
-export interface OpenSheet extends Sheet {
+interface OpenSheet extends Sheet {
   id: number
 }
 

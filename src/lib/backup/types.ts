@@ -8,7 +8,7 @@ export interface StoredBackup {
   etag: string
 }
 
-export interface BackupReceipt {
+interface BackupReceipt {
   etag: string
   objectPath: string
   lastBackupAt: number

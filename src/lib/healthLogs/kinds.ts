@@ -5,7 +5,7 @@ import type { IconName } from '@/types/display'
 
 export type AmountKey = Exclude<keyof LogValues, 'name'>
 
-export interface LogField extends Limits {
+interface LogField extends Limits {
   key: AmountKey
   quantity: QuantityKind
   optional?: boolean

@@ -28,7 +28,7 @@ import { trendWeights, weeklyRateKg } from './trendWeight'
 const MOST_POINTS = 240
 const STEADY_KG_PER_WEEK = 0.05
 
-export interface ChartPoint {
+interface ChartPoint {
   /** Days since 1970 on the clock where it was taken, so that it stays on its own day. */
   day: number
   value: number

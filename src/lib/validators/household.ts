@@ -33,5 +33,4 @@ export type Household = z.infer<typeof householdSchema>
 export type Core = z.infer<typeof coreSchema>
 export type Units = Omit<Household['units'], 'updatedAt'>
 export type WeightUnit = Units['weight']
-export type HeightUnit = Units['height']
 export type ThemeChoice = Core['theme']
