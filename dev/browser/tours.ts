@@ -3,7 +3,7 @@ import { addDays, today } from '@/lib/time/days'
 import { type Driver, MAYA, TOM } from './Driver'
 
 /** Called with each screen or state as it is reached. */
-export type Look = (scene: string) => Promise<void>
+type Look = (scene: string) => Promise<void>
 
 const TWO_PEOPLE_CSV = [
   'Date,Name,Weight',

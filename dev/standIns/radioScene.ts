@@ -75,14 +75,17 @@ export function createRadioScene(radio: StandInRadio): RadioScene {
     },
 
     stepOn(weightKg) {
+      const stable = okokFrame(weightKg, true, PLACEHOLDER_OHM)
       const frames = [
         ...settlingWeights(weightKg).map((kg) => okokFrame(kg)),
-        ...repeatFor(2400, okokFrame(weightKg, true, PLACEHOLDER_OHM)),
+        ...repeatFor(2400, stable),
         okokFrame(0),
       ]
       stopPlaying?.()
       stopPlaying = sendInTurn(frames, (frame) => {
         idleFrom = Date.now() + (frame === frames.at(-1) ? 0 : OUT_OF_RANGE_MS)
+        // The benchmark times the lock from this mark.
+        if (frame === stable) performance.mark('stable frame')
         broadcast(frame)
       })
     },
