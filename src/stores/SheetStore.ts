@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react'
 
+import type { FormDraft } from '@/lib/forms/types'
+
 import { defineStore } from './defineStore'
 
 interface Sheet {
@@ -17,6 +19,7 @@ interface Sheet {
 
 interface OpenSheet extends Sheet {
   id: number
+  draft: FormDraft
 }
 
 /** iOS can freeze when one modal opens as another closes, so every sheet shares one. */
@@ -42,7 +45,10 @@ export const sheetStore = defineStore<SheetState>((_app, set, get) => {
     visible: false,
 
     open(sheet) {
-      set({ sheets: [...showing(), { ...sheet, id: ++lastId }], visible: true })
+      set({
+        sheets: [...showing(), { ...sheet, id: ++lastId, draft: new Map() }],
+        visible: true,
+      })
       release()
       return lastId
     },

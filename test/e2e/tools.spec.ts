@@ -38,6 +38,7 @@ test('check 8: 120/130 is rejected, until it is corrected', async ({ app }) => {
   await addEntry(app, { 'Diastolic (mmHg)': '76' })
   await expect(app.role('button', /^120\/76 mmHg .* Elevated$/)).toBeVisible()
   await expect(app.field('Systolic (mmHg)')).toHaveValue('')
+  await expect(app.page.getByRole('alert')).toHaveCount(0)
 })
 
 test('a goal reaches Measure and Meals, and can be edited and deleted', async ({
@@ -118,6 +119,19 @@ test('the other logs each summarise their entries, and keep them', async ({
   await app.tab('Tools')
   await app.tab('Exercise')
   await expect(app.role('img', /^The last seven days: .* 45$/)).toBeVisible()
+})
+
+test('what was typed survives a look at another tool, and goes once it is saved', async ({
+  app,
+}) => {
+  await openTool(app, 'Meals')
+  await app.field('Name').fill('Soup')
+  for (const tool of ['Water', 'Meals']) await app.tab(tool)
+  await addEntry(app, { 'Calories (kcal)': '300' })
+  await expect(app.role('button', /^Soup/)).toBeVisible()
+
+  for (const tool of ['Water', 'Meals']) await app.tab(tool)
+  await expect(app.field('Name')).toHaveValue('')
 })
 
 test('the goal plan is paused in pregnancy', async ({ app }) => {

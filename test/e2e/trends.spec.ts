@@ -170,6 +170,8 @@ test('bad input gets a message in the user’s unit, and stays as typed', async 
     '“7o” is not a number',
     'This date is in the future',
   ])
+  await app.tapInSheet('Close')
+  await app.tapInSheet('Keep editing')
   await expect(app.field('Body fat (%)')).toHaveValue('7o')
 })
 

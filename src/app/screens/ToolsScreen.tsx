@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Frame } from '@/components/common/Frame'
 import { ScrollBody, TabHeader } from '@/components/common/Screen'
+import { DraftContext } from '@/components/forms/draft'
 import { GoalTool } from '@/components/goals/GoalTool'
 import { LogTool } from '@/components/logs/LogTool'
 import { ProfileChip } from '@/components/profiles/ProfileChip'
@@ -14,6 +15,7 @@ import { EmptyState } from '@/components/ui/EmptyState'
 import { useGate, useMayUse } from '@/hooks/useAccess'
 import { useSelect } from '@/hooks/useApp'
 import { useActiveProfile } from '@/hooks/useHousehold'
+import type { FormDraft } from '@/lib/forms/types'
 import { LOG_KINDS } from '@/lib/healthLogs/kinds'
 import { LOG_TYPES } from '@/lib/validators'
 import { settingsStore } from '@/stores/SettingsStore'
@@ -58,6 +60,11 @@ export function ToolsScreen(): ReactNode {
   const [tool, setTool] = useState<Tool>('goal')
   const { id } = useActiveProfile()
   const { weight, height } = useSelect(settingsStore, (state) => state.units)
+  // A number typed for one person, or in one unit, must not be saved under another.
+  const draftKey = [tool, id, weight, height].join()
+  const [drafts] = useState(() => new Map<string, FormDraft>())
+  if (!drafts.has(draftKey)) drafts.set(draftKey, new Map())
+
   return (
     <Frame
       header={
@@ -74,10 +81,9 @@ export function ToolsScreen(): ReactNode {
         </>
       }
     >
-      {/* A number typed for one person, or in one unit, must not be saved under another. */}
-      <Fragment key={[tool, id, weight, height].join()}>
+      <DraftContext key={draftKey} value={drafts.get(draftKey)}>
         <ToolBody tool={tool} />
-      </Fragment>
+      </DraftContext>
     </Frame>
   )
 }

@@ -17,9 +17,9 @@ import type { TrendChartProps } from './chartProps'
 
 const AT_REST = { x: 0, y: { value: 0, measured: 0, estimated: 0, trend: 0 } }
 const Y_KEYS = Object.keys(AT_REST.y) as (keyof typeof AT_REST.y)[]
-// Room for the top label, and for a dot on the first or last day.
+// Room for the top and bottom labels, and for a dot on the first or last day.
 const PADDING = { top: 12 }
-const MARGINS = { left: 6, right: 6 }
+const MARGINS = { left: 6, right: 6, bottom: 6 }
 // A sideways drag moves the crosshair, and a vertical one still scrolls the list.
 const DRAG = { pan: { activeOffsetX: [-4, 4] as [number, number] } }
 

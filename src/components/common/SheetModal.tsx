@@ -12,6 +12,7 @@ import {
 import Modal from 'react-native-modal'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { DraftContext, useAskToDiscard } from '@/components/forms/draft'
 import { IconButton } from '@/components/ui/Button'
 import { Column, Row } from '@/components/ui/Layout'
 import { Text } from '@/components/ui/Text'
@@ -31,6 +32,7 @@ export function SheetModal(): ReactNode {
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
   const reduced = useReducedMotion()
+  const askToDiscard = useAskToDiscard()
   const top = sheets.at(-1)
 
   // A sheet that closed before it could show would never be reported hidden.
@@ -39,9 +41,10 @@ export function SheetModal(): ReactNode {
     if (!showed.current) markHidden()
   }, [markHidden])
 
-  function cancel(): void {
+  async function cancel(): Promise<void> {
+    if (top?.draft.size && !(await askToDiscard())) return
     top?.onCancel?.()
-    if (top?.kind !== 'prompt') void close()
+    if (top?.kind !== 'prompt') await close()
   }
 
   return (
@@ -105,7 +108,9 @@ export function SheetModal(): ReactNode {
                     />
                   </Row>
                 )}
-                <CrashGuard>{sheet.content}</CrashGuard>
+                <DraftContext value={sheet.draft}>
+                  <CrashGuard>{sheet.content}</CrashGuard>
+                </DraftContext>
               </Column>
             ))}
           </ScrollView>

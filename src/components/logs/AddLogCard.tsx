@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react'
+import { type ReactNode, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Card } from '@/components/ui/Card'
@@ -32,8 +32,6 @@ export function AddLogCard({
     () => blankLog(owner, type, minute),
     [owner, type, minute],
   )
-  // Each saved entry gives a fresh form.
-  const [savedCount, setSavedCount] = useState(0)
   const {
     quickAdds,
     fields: [first],
@@ -70,13 +68,10 @@ export function AddLogCard({
         </Row>
       )}
       <LogForm
-        key={savedCount}
         owner={owner}
         entry={blank}
         submitLabel={t('logs.add')}
-        onSave={(input) =>
-          save(input).then(() => setSavedCount(savedCount + 1))
-        }
+        onSave={save}
       />
     </Card>
   )

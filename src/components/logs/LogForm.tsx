@@ -28,8 +28,13 @@ export function LogForm({
     () => logForm(quantities, owner, entry),
     [quantities, owner, entry],
   )
-  const { form, saving } = useRuledForm(rules, onSave)
+  const { form, saving } = useRuledForm(rules, save)
   const { named, fields } = LOG_KINDS[entry.type]
+
+  async function save(input: HealthLogInput): Promise<void> {
+    await onSave(input)
+    form.reset()
+  }
 
   return (
     <>

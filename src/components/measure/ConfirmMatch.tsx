@@ -70,7 +70,7 @@ export function ConfirmMatch({
       <Row>
         <Monogram profile={owner} size={56} />
         <Column gap="none" fill>
-          <Text variant="heading" level={2}>
+          <Text variant="heading" level={2} numberOfLines={2}>
             {t('measure.sheet.savingFor', { name: owner.name })}
           </Text>
           <Text variant="small">

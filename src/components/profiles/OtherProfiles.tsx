@@ -20,7 +20,9 @@ export function OtherProfiles({ title, besides, onChoose }: Props): ReactNode {
   if (others.length === 0) return null
   return (
     <Column role="group" aria-label={title} gap="small">
-      <Text variant="overline">{title}</Text>
+      <Text variant="overline" numberOfLines={1}>
+        {title}
+      </Text>
       <Row gap="small" wrap>
         {others.map((profile) => (
           <Chip

@@ -12,6 +12,7 @@ import { Text } from './Text'
 import { Touchable } from './Touchable'
 
 const INSET = 3
+const LETTER_WIDTH = 8
 
 function Thumb({ index, width }: { index: number; width: number }): ReactNode {
   const { brand } = useColors()
@@ -37,6 +38,11 @@ export function Segments<Value extends string>({
   const { well } = useColors()
   const [width, setWidth] = useState(0)
   const index = choices.findIndex((choice) => choice.value === value)
+  const tight =
+    width > 0 &&
+    choices.some(
+      (choice) => choice.label.length * LETTER_WIDTH > width / choices.length,
+    )
 
   return (
     <View
@@ -62,7 +68,7 @@ export function Segments<Value extends string>({
           style={styles.segment}
         >
           <Text
-            variant="label"
+            variant={tight ? 'tag' : 'label'}
             color={choice.value === value ? 'onBrand' : 'inkSoft'}
             numberOfLines={1}
             adjustsFontSizeToFit

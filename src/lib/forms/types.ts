@@ -5,3 +5,6 @@ export interface FormRules<Values, Result> {
   initial: Values
   schema: ZodType<Result, Values>
 }
+
+/** What has been typed and not yet saved, by field name. */
+export type FormDraft = Map<string, unknown>
