@@ -1,10 +1,10 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo, Platform } from 'react-native'
 
-/** Pair it with `aria-live`, which serves Android and browsers. iOS has no live regions. */
+/** Speaks on a phone. In a browser, the `alert` and `status` roles do that. */
 export function useAnnouncement(message: string | false | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') {
+    if (message && Platform.OS !== 'web') {
       AccessibilityInfo.announceForAccessibility(message)
     }
   }, [message])

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { KeepAwake } from '@/components/common/KeepAwake'
 import { BackHeader, Screen } from '@/components/common/Screen'
 import { SubmitButton } from '@/components/forms/SubmitButton'
 import { RadioTrouble } from '@/components/scale/RadioTrouble'
@@ -71,6 +72,7 @@ function Recording(): ReactNode {
       <Text variant="number" centered>
         {t('scale.help.frames', { count: frameCount })}
       </Text>
+      {step === 'recording' && <KeepAwake />}
       {step === 'recording' && isRadioProblem(link) && (
         <RadioTrouble problem={link} />
       )}

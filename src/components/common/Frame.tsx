@@ -4,7 +4,10 @@ import {
   type ScrollViewProps,
   StyleSheet,
 } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context'
 
 import { Column } from '@/components/ui/Layout'
 import { Size, Space } from '@/constants/Tokens'
@@ -46,7 +49,11 @@ export function Frame({ header, children }: Props): ReactNode {
   const { top } = useSafeAreaInsets()
   // Android draws edge to edge and no longer resizes the window, so it pads too.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useSafeAreaFrame().y}
+      style={styles.frame}
+    >
       <Column style={[styles.header, { paddingTop: top + Space.gap }]}>
         {header}
       </Column>

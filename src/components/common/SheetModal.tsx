@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   Pressable,
@@ -41,7 +42,12 @@ export function SheetModal(): ReactNode {
     if (!showed.current) markHidden()
   }, [markHidden])
 
+  // A keyboard that is already up would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), [top?.id])
+
   async function cancel(): Promise<void> {
+    // Android's Back still arrives while the sheet slides away.
+    if (!visible) return
     if (top?.draft.size && !(await askToDiscard())) return
     top?.onCancel?.()
     if (top?.kind !== 'prompt') await close()

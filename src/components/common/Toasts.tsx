@@ -43,7 +43,7 @@ export function Toasts(): ReactNode {
   return (
     <Column
       role="status"
-      aria-live="polite"
+
       gap="small"
       style={[styles.stack, { bottom }]}
     >

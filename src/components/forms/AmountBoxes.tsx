@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { TextInput } from 'react-native'
+import { Platform, type TextInput } from 'react-native'
 
 import { Column, Row } from '@/components/ui/Layout'
 import type { AmountText } from '@/lib/forms/amount'
@@ -54,7 +54,8 @@ export function AmountBoxes(props: Props): ReactNode {
             onChangeText={(text) => onChange(value.toSpliced(index, 1, text))}
             // Moving from stone to pounds is not leaving the field.
             onBlur={index === units.length - 1 ? onBlur : undefined}
-            onSubmitEditing={onSubmit}
+            // On a phone this key only puts the pad away: there may be fields under it.
+            onSubmitEditing={Platform.OS === 'web' ? onSubmit : undefined}
           />
         </Column>
       ))}

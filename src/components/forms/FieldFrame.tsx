@@ -33,7 +33,7 @@ export function FieldFrame({ label, error, hint, children }: Props): ReactNode {
       </Text>
       {children}
       {error ? (
-        <Row role="alert" aria-live="polite" gap="tight">
+        <Row role="alert" gap="tight">
           <Icon name="alert-circle" size={16} color="alarm" />
           <Text variant="small" color="alarm" fill>
             {error}

@@ -16,6 +16,9 @@ import { formatDay } from '@/lib/time/format'
 import { useBoxStyle } from './FieldFrame'
 import type { PickerBoxProps } from './PickerBox.types'
 
+// Given only a maximum, Android's dialog stops at 1970.
+const EARLIEST_DAY = '1900-01-01'
+
 /** A date or a time, never both at once: Android has a dialog for each. */
 export function PickerBox(props: PickerBoxProps): ReactNode {
   const { mode, label, value, invalid, opensAt, min, max, onChange, onBlur } =
@@ -34,7 +37,7 @@ export function PickerBox(props: PickerBoxProps): ReactNode {
   const picker = {
     mode,
     value: isDate ? localDate(shown) : localDate(today, value),
-    minimumDate: min ? localDate(min, '00:00') : undefined,
+    minimumDate: isDate ? localDate(min ?? EARLIEST_DAY, '00:00') : undefined,
     maximumDate: max ? localDate(max, '23:59') : undefined,
     onValueChange(_event: unknown, date: Date): void {
       onChange((isDate ? dayOf : timeOf)(date.getTime()))
@@ -46,14 +49,23 @@ export function PickerBox(props: PickerBoxProps): ReactNode {
   if (Platform.OS === 'ios' && !startedEmpty) {
     return (
       <View style={box}>
-        <DateTimePicker {...onIos} display="compact" aria-label={label} />
+        <DateTimePicker
+          {...onIos}
+          display="compact"
+          accessibilityLabel={label}
+        />
       </View>
     )
   }
 
   function open(): void {
     Keyboard.dismiss()
-    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker)
+    if (Platform.OS === 'android') {
+      return DateTimePickerAndroid.open({
+        ...picker,
+        startOnYearSelection: !value,
+      })
+    }
     onChange(shown)
     setWheelsOpen(!wheelsOpen)
   }

@@ -43,7 +43,7 @@ const PhasePill = memo(function PhasePill(): ReactNode {
   const locked = lockedKg ? formatAmount(lockedKg, weight) : ''
   useAnnouncement(`${label} ${locked}`)
   return (
-    <View accessible role="status" aria-live="polite" style={styles.phase}>
+    <View accessible role="status" style={styles.phase}>
       <Pill {...PHASES[phase]} label={label} />
       <Text style={styles.spokenOnly}>{locked}</Text>
     </View>
@@ -67,6 +67,7 @@ function Figure({
         {inStone && (
           <Text
             variant="title"
+            within="figure"
             color="inkSoft"
             allowFontScaling={false}
           >{` ${main?.unit}`}</Text>

@@ -1,11 +1,12 @@
-import { useKeepAwake } from 'expo-keep-awake'
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { KeepAwake } from '@/components/common/KeepAwake'
 import { useActions, useSelect } from '@/hooks/useApp'
 import { useForeground } from '@/hooks/useForeground'
 import { useStack } from '@/hooks/useStack'
 import type { Measurement } from '@/lib/validators'
+import { scaleStore } from '@/stores/ScaleStore'
 import { sheetStore } from '@/stores/SheetStore'
 import { weighInStore } from '@/stores/WeighInStore'
 
@@ -16,11 +17,6 @@ const SHEET_DELAY_MS = 400
 
 /** A Report over Measure keeps listening, so the next person can step straight on. */
 export type WeighInPlace = 'measure' | 'report' | 'elsewhere'
-
-function KeepAwake(): null {
-  useKeepAwake('measure', { suppressDeactivateWarnings: true })
-  return null
-}
 
 /** Ties the weigh-in to the screens: listens on Measure, raises the sheet, then opens the Report. */
 export function WeighInDirector({ place }: { place: WeighInPlace }): ReactNode {
@@ -34,6 +30,7 @@ export function WeighInDirector({ place }: { place: WeighInPlace }): ReactNode {
     (state) => state.phase === 'measuring',
   )
   const lastSaved = useSelect(weighInStore, (state) => state.lastSaved)
+  const hasScale = useSelect(scaleStore, (state) => !!state.scale)
   const listening = useForeground() && place !== 'elsewhere'
   const sheetGone = useRef(Promise.resolve())
   const awaitsProfile = useRef<string>(undefined)
@@ -84,5 +81,5 @@ export function WeighInDirector({ place }: { place: WeighInPlace }): ReactNode {
     void sheetGone.current.then(() => showReport(lastSaved.measurement))
   }, [lastSaved])
 
-  return listening && <KeepAwake />
+  return listening && hasScale && <KeepAwake />
 }

@@ -21,6 +21,7 @@ export function Amount({ parts, variant = 'number' }: Props): ReactNode {
           {unit !== '' && (
             <Text
               variant={variant === 'display' ? 'strong' : 'label'}
+              within={variant}
               color="inkSoft"
               style={styles.unit}
             >

@@ -37,7 +37,7 @@ export function Notice({
 
   return (
     <Column
-      {...(tone === 'alarm' && { role: 'alert', 'aria-live': 'polite' })}
+      role={tone === 'alarm' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[wash] }]}
     >
       <Row gap="small" style={styles.top}>

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Animated, StyleSheet, View } from 'react-native'
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Duration, Radius, Space } from '@/constants/Tokens'
 import { useColors } from '@/hooks/useColors'
@@ -13,6 +13,7 @@ import { Touchable } from './Touchable'
 
 const INSET = 3
 const LETTER_WIDTH = 8
+const MOST_TEXT_SCALE = 1.3
 
 function Thumb({ index, width }: { index: number; width: number }): ReactNode {
   const { brand } = useColors()
@@ -38,10 +39,12 @@ export function Segments<Value extends string>({
   const { well } = useColors()
   const [width, setWidth] = useState(0)
   const index = choices.findIndex((choice) => choice.value === value)
+  const letterWidth =
+    LETTER_WIDTH * Math.min(useWindowDimensions().fontScale, MOST_TEXT_SCALE)
   const tight =
     width > 0 &&
     choices.some(
-      (choice) => choice.label.length * LETTER_WIDTH > width / choices.length,
+      (choice) => choice.label.length * letterWidth > width / choices.length,
     )
 
   return (
@@ -70,8 +73,8 @@ export function Segments<Value extends string>({
           <Text
             variant={tight ? 'tag' : 'label'}
             color={choice.value === value ? 'onBrand' : 'inkSoft'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MOST_TEXT_SCALE}
+            centered
           >
             {choice.label}
           </Text>

@@ -13,6 +13,9 @@ export function Spinner({
   const { t } = useTranslation()
   const colors = useColors()
   return (
-    <ActivityIndicator aria-label={t('common.working')} color={colors[color]} />
+    <ActivityIndicator
+      accessibilityLabel={t('common.working')}
+      color={colors[color]}
+    />
   )
 }

@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react'
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native'
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps,
+} from 'react-native'
 
 import type { ColorToken } from '@/constants/Palette'
 import { type TextVariant, TypeScale } from '@/constants/Tokens'
@@ -13,6 +18,8 @@ interface Props extends TextProps {
   centered?: boolean
   /** Takes the spare width of a row, and wraps inside it. */
   fill?: boolean
+  /** The larger text that this is nested in. */
+  within?: TextVariant
   /** Makes it a heading of this level. */
   level?: 1 | 2 | 3
 }
@@ -22,6 +29,7 @@ export function Text({
   color = SOFT_VARIANTS.includes(variant) ? 'inkSoft' : 'ink',
   centered,
   fill,
+  within,
   level,
   style,
   ...rest
@@ -35,6 +43,11 @@ export function Text({
         styles[variant],
         fill ? styles.fill : styles.shrink,
         centered && styles.centered,
+        // On Android the last line height on a line sets the whole line's.
+        within &&
+          Platform.OS === 'android' && {
+            lineHeight: TypeScale[within].lineHeight,
+          },
         { color: colors[color] },
         style,
       ]}

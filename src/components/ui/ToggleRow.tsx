@@ -23,7 +23,7 @@ export function ToggleRow({ value, onChange, ...row }: Props): ReactNode {
       trailing={
         <Switch
           {...thumb}
-          aria-label={row.title}
+          accessibilityLabel={row.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: outline, true: brand }}
