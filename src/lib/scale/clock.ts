@@ -23,7 +23,9 @@ export function clockFieldsOf(date: Date): ClockFields {
 export function readClock([year, ...rest]: ClockFields): string | undefined {
   const [month, day, ...time] = rest.map((n) => String(n).padStart(2, '0'))
   const text = `${year}-${month}-${day}T${time.join(':')}`
-  return year >= FIRST_YEAR && Date.parse(text) > 0 ? text : undefined
+  // Parsing alone would take 31 February for 3 March.
+  const exists = new Date(text).getMonth() + 1 === Number(month)
+  return year >= FIRST_YEAR && exists ? text : undefined
 }
 
 /** An unknown or future date means now. */

@@ -124,6 +124,12 @@ describe('standard frames', () => {
     )
   })
 
+  it('takes a day that its month lacks as an unknown date', () => {
+    const february = frames.weightFrame({ kg: 70, at: new Date(2026, 1, 28) })
+    expect(decodeWeight(february).clock).toBe('2026-02-28T00:00:00')
+    expect(decodeWeight(february.with(6, 31)).clock).toBeUndefined()
+  })
+
   it.each([0, 6553.5])(
     'keeps only the weight when body fat reads %f',
     (fat) => {
