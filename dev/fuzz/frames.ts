@@ -119,11 +119,11 @@ export const property = fc.property(
   fc.array(frame, { minLength: 1, maxLength: 8 }),
   (frames) => {
     const heard: ScaleResult[] = []
-    const joiner = createJoiner(true, ({ result }) => heard.push(result))
+    const join = createJoiner(true, ({ result }) => heard.push(result))
     frames.forEach((bytes, index) => {
       heard.push(...asBroadcast(bytes), ...asNotification(bytes))
-      if (index % 3 === 0) joiner.addWeight(decodeWeight(bytes))
-      else joiner.addComposition(decodeComposition(bytes))
+      if (index % 3 === 0) join('weight', decodeWeight(bytes))
+      else join('composition', decodeComposition(bytes))
       assert.deepEqual(decodeWeight(redact(WEIGHT, bytes)), decodeWeight(bytes))
       assert.deepEqual(
         decodeComposition(redact(COMPOSITION, bytes)),

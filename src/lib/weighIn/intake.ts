@@ -1,9 +1,9 @@
 import { gramsApart } from '@/lib/scale/readings'
-import type { ScaleEvent } from '@/lib/scale/types'
+import type { ScaleEvent, ScaleResult } from '@/lib/scale/types'
 import type { Scale } from '@/lib/validators'
 
 import { watchPlatform } from './platform'
-import { isDatedId, toReading } from './readings'
+import { areSeparateStands, toReading } from './readings'
 import { createResultSorter } from './results'
 import type { Stand, Step } from './stand'
 import type { HeldReading } from './types'
@@ -35,6 +35,7 @@ export function createIntake(context: IntakeContext): Intake {
   let standing: WeighIn | undefined
   /** The id, time and owner that the finished result now being heard brought with it. */
   let announced: HeldReading | undefined
+  let lastResult: ScaleResult | undefined
 
   function begin({ reading: heard }: Stand): void {
     const source = context.scale()?.kind === 'demo' ? 'demo' : 'scale'
@@ -70,11 +71,11 @@ export function createIntake(context: IntakeContext): Intake {
       null,
 
     async onLive(held, result) {
-      // Two dates are two weigh-ins, even at the same weight.
-      if (standing && isDatedId(held.id) && isDatedId(standing.sheet().id)) {
+      if (lastResult && areSeparateStands(lastResult, result)) {
         platform.reset()
         await context.makeWay()
       }
+      lastResult = result
       announced = held
       platform.hear(result)
       announced = undefined

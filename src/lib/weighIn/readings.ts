@@ -5,6 +5,7 @@ import { utcOffsetAt } from '@/lib/time/days'
 import type { Reading } from '@/lib/validators'
 import { round } from '@/utils/numbers'
 
+import { FLAGGED_SILENCE_MS } from './timing'
 import type { Sheet } from './types'
 
 const DATED_PREFIX = 'scale-'
@@ -39,6 +40,14 @@ export function datedId({ clock, slot, weightKg }: ScaleResult): string | null {
   if (!clock) return null
   const rest = crc32(`${clock}/${slot}/${round(weightKg, 3)}`) >>> 0
   return `${DATED_PREFIX}${clock.replace(/\D/g, '')}-${rest.toString(36)}`
+}
+
+/** Results can arrive in one burst, so only the scale's own times and users tell two of one weight apart. */
+export function areSeparateStands(a: ScaleResult, b: ScaleResult): boolean {
+  const apartMs =
+    a.clock && b.clock ? Math.abs(Date.parse(a.clock) - Date.parse(b.clock)) : 0
+  const namesBoth = a.slot !== undefined && b.slot !== undefined
+  return apartMs >= FLAGGED_SILENCE_MS || (namesBoth && a.slot !== b.slot)
 }
 
 export function isDatedId(id: string): boolean {

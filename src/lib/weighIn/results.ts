@@ -60,11 +60,11 @@ export function createResultSorter(context: ResultContext): ResultSorter {
       result.clock && (await wasHeardBefore(database, held).catch(() => false))
     const isLive = !isStored(result) && context.isListening()
 
-    // A repeat may bring the body composition that a dropped link cut off.
     followUp = isLive
       ? context.onLiveComposition
       : (whole) => complete(held, whole)
-    if (isRepeat) return
+    // A repeat may bring the body composition that was missing the first time.
+    if (isRepeat) return followUp(result)
     if (isLive) return context.onLive(held, result)
     const matched = { ...held, ownerId: matchOwner(database, held).ownerId }
     if (!(await fileUnseen(database, matched))) context.onUnclaimed(matched)

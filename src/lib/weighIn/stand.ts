@@ -2,6 +2,8 @@ import { gramsApart } from '@/lib/scale/readings'
 import type { ScaleReading } from '@/lib/scale/types'
 import { LIMITS } from '@/lib/validators'
 
+import { FLAGGED_SILENCE_MS, SILENCE_MS } from './timing'
+
 const STEADY_COUNT = 5
 const STEADY_GRAMS = 100
 // Broadcast scales repeat a frame every 50 ms.
@@ -15,6 +17,8 @@ export interface Stand {
   lock: 'steady' | 'flagged' | null
   samplesKg: number[]
   sampledAt: number
+  /** Another weight and impedance, heard after a flagged lock: perhaps the next person's. */
+  next?: ScaleReading
 }
 
 type Outcome =
@@ -44,7 +48,7 @@ export function steadinessOf({ samplesKg }: Stand): number {
 
 /** How long the scale must be quiet before the stand is taken to be over. */
 export function silenceLimitMs({ lock }: Stand): number {
-  return lock === 'flagged' ? 10_000 : 3000
+  return lock === 'flagged' ? FLAGGED_SILENCE_MS : SILENCE_MS
 }
 
 function withComposition(
@@ -83,6 +87,26 @@ function sampled(stand: Stand, weightKg: number, now: number): Stand {
   return { ...stand, samplesKg, sampledAt: now }
 }
 
+/** A flagged lock is final. Only another flagged weight ends its stand. */
+function afterFlag(stand: Stand, heard: ScaleReading, now: number): Step {
+  const { reading, next } = stand
+  if (gramsApart(heard.weightKg, reading.weightKg) === 0) {
+    return complete(stand, heard)
+  }
+  if (heard.stable) {
+    const isNext =
+      next && gramsApart(heard.weightKg, next.weightKg) <= STEADY_GRAMS
+    return begin(isNext ? withComposition(heard, next) : heard, now)
+  }
+  // A scale keeps sending the locked impedance while that person steps off.
+  const isNew =
+    heard.impedanceOhm && heard.impedanceOhm !== reading.impedanceOhm
+  return {
+    stand: isNew ? { ...stand, next: heard } : stand,
+    outcome: 'unchanged',
+  }
+}
+
 export function hearReading(
   before: Stand | null,
   heard: ScaleReading,
@@ -96,12 +120,7 @@ export function hearReading(
     return { stand: null, outcome: before ? 'left' : 'unchanged' }
   }
   if (!before) return begin(heard, now)
-
-  if (before.lock === 'flagged') {
-    const isRepeat = gramsApart(weightKg, before.reading.weightKg) === 0
-    if (isRepeat) return complete(before, heard)
-    return stable ? begin(heard, now) : { stand: before, outcome: 'unchanged' }
-  }
+  if (before.lock === 'flagged') return afterFlag(before, heard, now)
 
   const stand = sampled(before, weightKg, now)
   const reading = withComposition(heard, stand.reading)

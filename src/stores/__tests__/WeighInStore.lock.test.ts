@@ -225,6 +225,17 @@ describe('the impedance wait', () => {
     expect(weighIn().sheet.reading.impedanceOhm).toBeNull()
   })
 
+  it.each([
+    ['their own', 620, 620],
+    ['not the one left over', 450, null],
+  ])('gives someone who follows with no gap %s', async (_, ohm, expected) => {
+    const { weighIn, stand, flag } = await withOkokScale()
+    await flag(80, 250, 450)
+    await stand(55, 250, { ohm })
+    await flag(55, 250, 0)
+    expect(weighIn().sheet.reading.impedanceOhm).toBe(expected)
+  })
+
   it('holds an early "Save now" until the wait ends', async () => {
     const { weighIn, flag, history, people } = await withOkokScale()
     await flag(70, 250, 0)

@@ -68,6 +68,37 @@ describe.each([
         composition({ ohm: 495, kg: 70, split: true }),
       ],
     ],
+    [
+      'a weight, then packets split after the impedance',
+      (at) => [
+        weight({ kg: 70, at }),
+        composition({ ohm: 495, at, slot: 1, split: true }),
+        composition({ kg: 70.05, split: true }),
+      ],
+    ],
+    [
+      'a weight between split packets',
+      (at) => [
+        composition({ at, others: true, split: true }),
+        weight({ kg: 70, at }),
+        composition({ ohm: 495, split: true }),
+      ],
+    ],
+    [
+      'a composition sent twice',
+      (at) => [
+        weight({ kg: 70, at, slot: 1 }),
+        composition({ ohm: 495, kg: 70, at }),
+        composition({ ohm: 495, kg: 70, at }),
+      ],
+    ],
+    [
+      'a zeroed composition, then a whole one',
+      (at) => [
+        composition({ fat: 0, kg: 70, at }),
+        composition({ ohm: 495, kg: 70, at }),
+      ],
+    ],
   ])('is joined from %s', async (_, frames) => {
     const { send, history, people } = await withStandardScale()
     await send(...frames(Date.now() - age))
@@ -160,6 +191,28 @@ it('keeps two recent weighings of one weight apart by their times', async () => 
   await send(...frames)
   await send(...frames)
   expect(await weights(people[0])).toEqual([70, 70])
+})
+
+it('takes one weight with a ticking clock as one stand', async () => {
+  const { send, weights, people } = await withStandardScale()
+  const times = [12, 6, 0].map((ago) => Date.now() - ago * 1000)
+  await send(...times.map((at) => weight({ kg: 70, at })))
+  expect(await weights(people[0])).toEqual([70])
+})
+
+it('does not join split packets to the weighing before', async () => {
+  const { scale, send, history, people } = await withStandardScale()
+  const halves = (fields) => [
+    composition({ others: true, split: true }),
+    composition({ ...fields, split: true }),
+  ]
+  for (const half of halves({ kg: 70, ohm: 480 })) scale.peer.send(...half)
+  await wait(20_000)
+  await send(...halves({ kg: 71, ohm: 490 }))
+  expect(await history(people[0])).toMatchObject([
+    { weightKg: 70, impedanceOhm: 480 },
+    { weightKg: 71, impedanceOhm: 490 },
+  ])
 })
 
 it.each([2009, 2031])('takes a date in %i as now', async (year) => {

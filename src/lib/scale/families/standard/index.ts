@@ -39,7 +39,7 @@ async function open(visit: Visit): Promise<void> {
   let hasWeighed = false
   let cancelHangUp: (() => void) | undefined
 
-  const joiner = createJoiner(Boolean(find(COMPOSITION)), (event) => {
+  const join = createJoiner(Boolean(find(COMPOSITION)), (event) => {
     resultCount++
     emit(event)
     if (isStored(event.result)) return
@@ -62,9 +62,9 @@ async function open(visit: Visit): Promise<void> {
   if (Date.now() - startedAt > STALE_CLOCK_MS) await setClock(link)
   const [hearsComposition, hearsWeight] = await Promise.all([
     subscribe(find(COMPOSITION), (frame) =>
-      joiner.addComposition(decodeComposition(frame)),
+      join('composition', decodeComposition(frame)),
     ),
-    subscribe(find(WEIGHT), (frame) => joiner.addWeight(decodeWeight(frame))),
+    subscribe(find(WEIGHT), (frame) => join('weight', decodeWeight(frame))),
     subscribe(find(CHANGE_COUNTER), () => undefined),
     subscribe(find(CONTROL_POINT), slots.onAnswer),
   ])
