@@ -12,7 +12,10 @@ import { weighInStore } from '@/stores/WeighInStore'
 
 import { onVirtualClock } from '../replay/virtualClock'
 import { createHeadlessServices } from '../standIns/headlessServices'
-import { createMemoryKeyValue } from '../standIns/memoryKeyValue'
+import {
+  createMemoryKeyValue,
+  type MemoryKeyValue,
+} from '../standIns/memoryKeyValue'
 import { okokFrame } from '../standIns/okokFrame'
 import { createStandInRadio } from '../standIns/standInRadio'
 
@@ -76,7 +79,7 @@ async function keptBy(app: App): Promise<string[]> {
   return [...ids].sort()
 }
 
-/** However scale, user and disk interleave, each lock is kept exactly once unless it was a guest's. */
+/** However scale, user, disk and a kill interleave, each lock is kept exactly once unless it was a guest's. */
 export const property = fc.asyncProperty(
   fc.array(step, { maxLength: 24, size: 'max' }),
   (steps) =>
@@ -84,19 +87,28 @@ export const property = fc.asyncProperty(
       const radio = createStandInRadio()
       const services = createHeadlessServices()
       const guests = new Set<string>()
-      let locks = 0
+      const locks: string[] = []
+      /** What a kill before each write would leave, and the locks that had had time to be written. */
+      const kills: { keyValue: MemoryKeyValue; written: string[] }[] = []
+      let written: string[] = []
       let isDiskFull = false
-      const app = await openApp({
+      let hadFaults = false
+      const app: App = await openApp({
         ...services,
         radio,
-        hapticTick: () => locks++,
+        hapticTick: () => void locks.push(weighIn().sheet?.id ?? ''),
       })
       const weighIn = weighInStore(app).getState
       await addPeople(app)
       await scaleStore(app)
         .getState()
         .pair({ kind: 'chipsea', deviceId: 'scale', name: 'Scale' })
-      services.keyValue.beforeWrite = () => assert(!isDiskFull)
+      services.keyValue.beforeWrite = () => {
+        hadFaults ||= isDiskFull
+        assert(!isDiskFull)
+        const keyValue = createMemoryKeyValue(services.keyValue.data)
+        kills.push({ keyValue, written })
+      }
       weighIn().setListening(true)
 
       for (const { action, waitMs } of steps) {
@@ -118,7 +130,9 @@ export const property = fc.asyncProperty(
         else actions.putAside()
         if (action === 'discard' && sheet && !weighIn().sheet)
           guests.add(sheet.id)
-        if (waitMs !== null) await clock.tickAsync(waitMs)
+        if (waitMs === null) continue
+        await clock.tickAsync(waitMs)
+        if (!hadFaults) written = [...locks]
       }
 
       isDiskFull = false
@@ -129,17 +143,24 @@ export const property = fc.asyncProperty(
       const kept = await keptBy(app)
       // A guest's reading comes back only to say that it could not be discarded.
       const returned = weighIn().unclaimed.filter(({ id }) => guests.has(id))
-      const hadFaults = steps.some(({ action }) => action === 'toggleDisk')
       assert(
         hadFaults ||
           (returned.length === 0 && !kept.some((id) => guests.has(id))),
       )
-      assert.equal(new Set([...kept, ...guests]).size, locks)
+      assert.equal(new Set([...kept, ...guests]).size, locks.length)
 
       const keyValue = createMemoryKeyValue(services.keyValue.data)
       assert.deepEqual(
         await keptBy(await openApp({ ...services, keyValue })),
         kept,
       )
+      for (const kill of kills) {
+        const found = await keptBy(
+          await openApp({ ...services, keyValue: kill.keyValue }),
+        )
+        const isSafe = (id: string): boolean =>
+          found.includes(id) || guests.has(id)
+        assert(kill.written.every(isSafe), 'A kill lost a reading')
+      }
     }),
 )

@@ -118,7 +118,12 @@ export function createWeighIn(
     withdrawals++
     savedFor = null
     update({ status: 'open', error: null })
-    note((transaction) => withdrawSaved(transaction, sheet))
+    const current = sheet
+    // One change, or a kill between the two would lose the reading.
+    note(async (transaction) => {
+      await withdrawSaved(transaction, current)
+      await keepHeld(transaction, current)
+    })
   }
 
   function restartCountdown(): void {
