@@ -1,4 +1,5 @@
 import type { Capture } from '@/lib/scale/capture'
+import { addDays, today } from '@/lib/time/days'
 import type { Measurement, ProfileInput } from '@/lib/validators'
 import type { App } from '@/stores/defineStore'
 import { measurementStore } from '@/stores/MeasurementStore'
@@ -16,7 +17,8 @@ const DEVICE_ID = 'replayed'
 
 function profileOf({ person = {} }: Capture): ProfileInput {
   const { sex = 'male', age = 35, heightCm = 175, mode = 'normal' } = person
-  const birthDate = `${new Date().getFullYear() - age}-01-01`
+  // Midway between birthdays, so that last month's stored readings are at that age too.
+  const birthDate = addDays(today(), -Math.round((age + 0.5) * 365.25))
   return { name: 'Replay', avatarColor: '', sex, birthDate, heightCm, mode }
 }
 
