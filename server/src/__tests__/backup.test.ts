@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto'
+import { once } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { deflateSync, gzipSync } from 'node:zlib'
 
@@ -165,6 +166,8 @@ describe('a bad upload leaves the old backup:', () => {
       'If-Match': account.etag,
     })
     stream.write(Buffer.alloc(32 * MEGABYTE + 1))
+    const [{ headers }] = await once(stream, 'response')
+    expect(headers.connection).toBe('close')
     expect((await reply).status).toBe(413)
     stream.destroy()
     await expectUnchanged(account)

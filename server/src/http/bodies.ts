@@ -14,10 +14,14 @@ function declaredBytes(c: Context): number {
 
 /** Refuses by the declared length before reading anything. Only a body without one is counted through a stream, which is slower. */
 export function limitBody(maxSize: number, message: string): MiddlewareHandler {
-  function refuse(): never {
-    throw new Refusal(413, message)
+  function refuse(headers?: Record<string, string>): never {
+    throw new Refusal(413, message, headers)
   }
-  const countBody = bodyLimit({ maxSize, onError: refuse })
+  const countBody = bodyLimit({
+    maxSize,
+    // The rest of a half-read body blocks its connection, so no other request may use it.
+    onError: () => refuse({ Connection: 'close' }),
+  })
   return (c, next) => {
     const bytes = declaredBytes(c)
     if (Number.isNaN(bytes)) return countBody(c, next)
