@@ -1,5 +1,6 @@
 const QUOTED_LENGTH = 40
 const BLANK = /^([-–—\s"]*|null|nan|none|n\/?a)$/i
+const YES = /^\s*(1|yes|true|wahr|vrai|verdadero|vero|waar)\s*$/i
 
 /** Lower case, without accents, full-width forms or special spaces. */
 export function fold(text: string): string {
@@ -21,6 +22,11 @@ export function squash(text: string): string {
 /** Empty, or one of the ways that apps write "not measured". */
 export function isBlank(cell: string): boolean {
   return BLANK.test(cell)
+}
+
+/** A spreadsheet saves `true` in its own language. */
+export function isYes(cell: string): boolean {
+  return YES.test(cell)
 }
 
 /** A cell, short enough to quote in a message. */

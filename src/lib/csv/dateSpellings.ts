@@ -17,10 +17,17 @@ export const DATE_SPELLINGS: Record<string, Spelling | undefined> = {
   NNN: { dayFirst: 'dmy', monthFirst: 'mdy', yearFirst: 'ymd' },
 }
 
+/** A squashed header may spell the order out, as "Date (dd/mm/yyyy)" does. */
+export const STATED_ORDERS: Record<DateOrder, RegExp> = {
+  dayFirst: /(dd|jj|gg)mm(yy|aa)|(dd|tt)mmjj/,
+  monthFirst: /mmdd(yy|aa)/,
+  yearFirst: /yymmdd/,
+}
+
 /** Folded. Any start of three letters or more counts, if only one month has it. */
 export const MONTH_NAMES = [
   'january januari janner janvier enero gennaio janeiro stycznia styczen января январь ocak',
-  'february februari fevrier febrero febbraio fevereiro lutego luty февраля февраль subat',
+  'february februari feber fevrier febrero febbraio fevereiro lutego luty февраля февраль subat',
   'march marz mrz mars marzo marco maart mrt marts maret marca marzec марта',
   'april avril abril aprile kwietnia kwiecien апреля апрель nisan',
   'may mai mayo maggio maio mei maja мая маи mayis',

@@ -28,7 +28,7 @@ export const HEADER_WORDS = {
     测量时间, 測量時間, 測定時間, 时间, 時間, 時刻, 측정 시간, 시간`,
 
   weight: `weight, body weight, body mass, scale weight, measured weight, recorded weight,
-    weight recorded, actual weight, current weight, daily weight, morning weight, my weight,
+    weight recorded, actual weight, current weight, daily weight, my weight, weight/body mass,
     weight value, weigh-in, wt, recorded, Gewicht, Körpergewicht, lichaamsgewicht, poids,
     poids corporel, peso, peso corporal, peso corporeo, vikt, vekt, vægt, paino, waga, masa ciała,
     hmotnost, hmotnosť, váha, súly, testsúly, greutate, ağırlık, berat, berat badan, вес, масса тела,
@@ -36,10 +36,10 @@ export const HEADER_WORDS = {
 
   /** A percentage, unless a unit of mass comes with it. */
   fat: `body fat, body fat rate, body fat ratio, percent body fat, total body fat, fat rate, fat ratio,
-    fat, BF, PBF, Körperfett, Koerperfett, Körperfettanteil, Fettanteil, Fett,
+    actual fat, fat, BF, PBF, Körperfett, Koerperfett, Körperfettanteil, KFA, Fettanteil, Fett,
     graisse corporelle, taux de graisse, taux de graisse corporelle, taux de masse grasse,
     pourcentage de graisse corporelle, de graisse corporelle, de graisse, graisse, gras,
-    masse grasse, masse graisseuse, grasa corporal, porcentaje de grasa corporal, porcentaje de grasa,
+    masse grasse, masse graisseuse, MG, grasa corporal, porcentaje de grasa corporal, porcentaje de grasa,
     de grasa corporal, de grasa, grasa, grasso corporeo, percentuale di grasso corporeo,
     di grasso corporeo, grasso, massa grassa, gordura corporal, percentual de gordura,
     de gordura corporal, de gordura, gordura, lichaamsvet, vet, kroppsfett, fettprocent, kropsfedt,
@@ -50,7 +50,7 @@ export const HEADER_WORDS = {
   /** In the weight's unit, unless another comes with it. */
   fatMass: `fat mass, body fat mass, fat weight, Fettmasse, Körperfettmasse, masa grasa,
     masa de grasa, masa grasa corporal, massa gorda, vetmassa, fettmassa, fedtmasse, rasvamassa,
-    masa tłuszczowa, жировая масса, масса жира, 脂肪量, 体脂肪量, 體脂肪量, 체지방량`,
+    masa tłuszczowa, hmotnost tuku, жировая масса, масса жира, 脂肪量, 体脂肪量, 體脂肪量, 체지방량`,
 
   person: `profile, profile name, family members, family member, member, member name, person,
     user name, user, nickname, who, first name, name, user id, Familienmitglieder, Familienmitglied,
@@ -63,6 +63,7 @@ export const HEADER_WORDS = {
   unit: 'weight unit, weight units, unit, units, Einheit, unité, unidad, unità, unidade, eenheid, 单位, 単位',
   height: 'height',
   offset: 'time offset',
+  deleted: 'deleted, is deleted',
 
   /** Some files have a row per figure: one column says what it is, and another holds it. */
   kind: 'metric, measurement, measurement type, type',
@@ -71,14 +72,15 @@ export const HEADER_WORDS = {
 
 export type Role = keyof typeof HEADER_WORDS
 
-/** Exporters' own names in front of a column's. */
+/** In front of a column's name, an exporter's own or a time of day changes nothing. */
 export const HEADER_PREFIX =
-  /^(comsamsunghealthweight|hkquantitytypeidentifier)/
+  /^(comsamsunghealthweight|hkquantitytypeidentifier|(morning|evening|am|pm)(?=weight))/
 
-/** Beside the second column, the first is about barbells or food. Both are squashed. */
+/** Beside the second column, the first is about barbells, food or a summary. Both are squashed. */
 export const FALSE_FRIENDS = [
   { word: /^weight/, beside: /^(reps|repetitions)$/ },
-  { word: /^fatg?$/, beside: /^carb/ },
+  { word: /^(fat|fett|vet|grasa|gordura)g?$/, beside: /carb|kohlenh|koolh/ },
+  { word: /^startdate$/, beside: /^(current|goal|target)/ },
 ]
 
 export interface Habits {

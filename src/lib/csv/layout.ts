@@ -1,5 +1,7 @@
 import { type Unit, unitNamed } from './amounts'
+import { DATE_ORDERS } from './calendar'
 import { dictionary, fold, squash } from './cells'
+import { STATED_ORDERS } from './dateSpellings'
 import {
   FALSE_FRIENDS,
   type Habits,
@@ -8,6 +10,7 @@ import {
   KNOWN_HEADERS,
   type Role,
 } from './headerWords'
+import type { DateOrder } from './types'
 
 const LONGEST_LABEL = 60
 /** Puts a loose match behind every listed word. */
@@ -32,8 +35,13 @@ export interface Layout extends Habits {
   columns: Partial<Record<Role | 'pounds', Column>>
   width: number
   timesAreUtc: boolean
+  dateOrder?: DateOrder
   /** Two columns have an equal claim, as "Weight (Maya)" and "Weight (Tom)" do. */
   hasRivalWeights: boolean
+}
+
+export function cellOf(cells: readonly string[], column?: Column): string {
+  return column ? (cells[column.index] ?? '') : ''
 }
 
 const wordOf = (text: string): string => squash(text).replace(HEADER_PREFIX, '')
@@ -89,17 +97,21 @@ export function layoutOf(cells: readonly string[]): Layout {
   columns.fat = find('fat', 'percent') ?? columns.fat
 
   const [stone, pounds] = [find('weight', 'st'), find('weight', 'lb')]
-  if (stone && pounds) Object.assign(columns, { weight: stone, pounds })
+  // Behind a column in kilograms, stone and pounds are a rounded copy.
+  if (stone && pounds && columns.weight?.unit !== 'kg') {
+    Object.assign(columns, { weight: stone, pounds })
+  }
   if (columns.weight) columns.kind = undefined
   else if (columns.kind) columns.weight = columns.value
 
   const habits: Habits | undefined = KNOWN_HEADERS.find((known) =>
     known.words.every((word) => words.includes(word)),
   )
-  const saysUtc = [columns.date, columns.time].some(
-    (column) => column && /(utc|gmt)$/.test(words[column.index] ?? ''),
+  const saysUtc = [columns.date, columns.time].some((column) =>
+    /(utc|gmt)$/.test(cellOf(words, column)),
   )
   const timesAreUtc = saysUtc || habits?.utcWithOffset === true
+  const dateWord = cellOf(words, columns.date)
   const [best, next] = labels.filter(({ role }) => role === 'weight')
   const hasRivalWeights =
     !!next && next.rank === best?.rank && next.unit === best.unit
@@ -108,6 +120,7 @@ export function layoutOf(cells: readonly string[]): Layout {
     columns,
     width: cells.length,
     timesAreUtc,
+    dateOrder: DATE_ORDERS.find((order) => STATED_ORDERS[order].test(dateWord)),
     hasRivalWeights,
   }
 }

@@ -3,8 +3,8 @@ import { LB_PER_STONE } from '@/lib/units/convert'
 
 import { type Amount, readAmount, unitNamed } from './amounts'
 import type { WrittenDay } from './calendar'
-import { excerpt, isBlank } from './cells'
-import { type Column, type Layout, readLabel } from './layout'
+import { excerpt, isBlank, isYes } from './cells'
+import { cellOf, type Column, type Layout, readLabel } from './layout'
 import type { Line } from './lines'
 import { readOffset, type Stamp } from './stamps'
 import type { MassUnit } from './types'
@@ -24,10 +24,6 @@ export interface WrittenRow extends Stamp {
   fatText: string
   nameText: string
   heightCm: number | null
-}
-
-export function cellOf(cells: readonly string[], column?: Column): string {
-  return column ? (cells[column.index] ?? '') : ''
 }
 
 /** An unquoted decimal comma, or a comma in a note, pushes values into the wrong columns. */
@@ -85,6 +81,7 @@ export function readRow(
 ): WrittenRow | string {
   const { columns } = layout
   if (isShifted(cells, layout)) return t('csv.skipped.shifted')
+  if (isYes(cellOf(cells, columns.deleted))) return t('csv.skipped.deleted')
   const kind = cellOf(cells, columns.kind)
   const kindLabel = columns.kind && readLabel(kind)
   if (columns.kind && kindLabel?.role !== 'weight') {

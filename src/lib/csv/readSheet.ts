@@ -3,20 +3,14 @@ import type { PickedFile } from '@/lib/files/types'
 import { t } from '@/lib/i18n'
 import { createPacer, type OnProgress } from '@/utils/pacer'
 
-import { type Unit, unitNamed } from './amounts'
 import { createCalendar, type WrittenDay } from './calendar'
 import { isBlank } from './cells'
 import { textOf } from './fileText'
 import { findHeader } from './findHeader'
-import {
-  type Column,
-  holdsWeighIns,
-  type Layout,
-  layoutOf,
-  readLabel,
-} from './layout'
+import { cellOf, holdsWeighIns } from './layout'
 import type { Line } from './lines'
-import { cellOf, readRow, type WrittenRow } from './readRow'
+import { readRow, type WrittenRow } from './readRow'
+import { layoutAfter } from './sections'
 import { readStamp } from './stamps'
 import type { DateOrder, SkippedRow } from './types'
 
@@ -26,25 +20,6 @@ export interface Sheet {
   skipped: SkippedRow[]
   /** The orders that fit every date: none when the dates disagree. */
   orders: readonly DateOrder[]
-}
-
-const countFilled = (cells: readonly string[]): number =>
-  cells.filter((cell) => !isBlank(cell)).length
-
-/** The layout below a row that is not data (units, a title, another header), or null if it is data. */
-function layoutAfter(cells: readonly string[], layout: Layout): Layout | null {
-  const { date, weight, fat, fatMass } = layout.columns
-  const hasFigures = cells.some((cell) => /^\W*\d/.test(cell))
-  if (hasFigures && !readLabel(cellOf(cells, date))) return null
-  const next = layoutOf(cells)
-  if (next.columns.date && countFilled(cells) > 1) return next
-
-  const unitUnder = (column?: Column): Unit | undefined =>
-    unitNamed(cellOf(cells, column).replace(/[()[\]]/g, ''))
-  const withUnits = [weight, fat, fatMass].filter(unitUnder)
-  for (const column of withUnits) if (column) column.unit ??= unitUnder(column)
-  const isTitle = countFilled(cells) <= 1 && !/\d/.test(cells.join(''))
-  return withUnits.length > 0 || isTitle ? layout : null
 }
 
 export async function readSheet(
@@ -94,9 +69,11 @@ export async function readSheet(
     onProgress?.(source.fraction)
     await paused
   }
+  const orders = calendar.orders()
+  const stated = orders.filter((order) => order === table.layout.dateOrder)
   return {
     rows,
     skipped: Array.from(skipped, ([line, reason]) => ({ line, reason })),
-    orders: calendar.orders(),
+    orders: stated.length > 0 ? stated : orders,
   }
 }

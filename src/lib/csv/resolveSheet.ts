@@ -23,6 +23,8 @@ import type {
 
 const MOST_PEOPLE = 100
 const WIDEST_OFFSET_MIN = 14 * 60
+const LOOKS_LIKE_POUNDS = /[.,]1[1-3]/
+const CANNOT_BE_POUNDS = /[.,](1[4-9]|[2-9][1-9]|\d{3})/
 
 const entrySchema = z.object({
   takenAt: instantSchema,
@@ -108,12 +110,25 @@ function entryOf(
     : t('csv.skipped.badDate', { value: excerpt(row.dateText) })
 }
 
+/** People type 11.9, 11.10 … 11.13, 12.0 for stone and pounds. True decimals would not keep to those. */
+function refuseDottedStone({ rows }: Sheet, answers: Answers): void {
+  const inStone = rows.filter((row) => (row.unit ?? answers.unit) === 'st')
+  const written = (pattern: RegExp): WrittenRow | undefined =>
+    inStone.find((row) => pattern.test(row.weightText))
+  if (written(CANNOT_BE_POUNDS)) return
+  const row = inStone.length > 2 && written(LOOKS_LIKE_POUNDS)
+  if (!row) return
+  const place = { line: row.line, value: excerpt(row.weightText) }
+  throw new ShownError(t('csv.refused.dottedStone', place))
+}
+
 /** A sheet's weigh-ins, once `nextQuestion` has nothing left to ask. */
 export async function resolveSheet(
   sheet: Sheet,
   answers: Answers,
   onProgress?: OnProgress,
 ): Promise<FileContents> {
+  refuseDottedStone(sheet, answers)
   // With no question open, a missing answer is one that makes no difference.
   const asked = sheet.orders.length === 1 ? undefined : answers.dateOrder
   const order = asked ?? sheet.orders[0] ?? 'dayFirst'

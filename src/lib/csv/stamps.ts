@@ -15,6 +15,9 @@ const ZONE_ALONE = new RegExp(`^${ZONE}$`)
 const IS_AFTER_NOON = new RegExp(`^p|${AFTER_NOON}`)
 const BARE_HOUR = new RegExp(`(^| )(\\d\\d?)(?= ?(?:${HALF})$)`)
 const DOTTED_CLOCK = /( \d\d?)\.(\d\d)(?:\.(\d\d))?(?=\D*$)/
+/** 0.30 is half past midnight, but a spreadsheet's 0.25 is a quarter of a day. */
+const PAST_MIDNIGHT = /^(00\.\d\d|0\.[0-5][^5])$/
+const EAST_ASIAN_CLOCK = /(\d\d?)[時时点시] ?(\d\d?)[分분](?: ?(\d\d?)[秒초])?/
 const COMPACT =
   /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[t _]?(\d\d)(\d\d)(\d\d)?(z)?)?$/
 const NUMBER = /^\d[\d,. ]*(e\+?\d+)?$/
@@ -46,6 +49,7 @@ function wholeSecondsMs(days: number): number {
 
 function spellNumber(text: string): string | undefined {
   if (!NUMBER.test(text) || ROUNDED_EXPONENT.test(text)) return undefined
+  if (PAST_MIDNIGHT.test(text)) return text.replace('.', ':')
   for (const value of readAmount(text)?.values ?? []) {
     if (isWithin(value, UNIX_MS)) return isoOf(value)
     if (isWithin(value, UNIX_SECONDS)) return isoOf(value * 1000)
@@ -58,7 +62,11 @@ function spellNumber(text: string): string | undefined {
   return undefined
 }
 
-/** Rewrites the spellings that have no colon: Unix and spreadsheet numbers, 20260204, 7.09 and 7 pm. */
+function withColons(_: string, h: string, m: string, s = '00'): string {
+  return `${h}:${m}:${s}`
+}
+
+/** Rewrites the spellings that have no colon: Unix and spreadsheet numbers, 20260204, 7.09, 7時09分 and 7 pm. */
 function spellOut(text: string, isTimeColumn: boolean): string {
   if (text.includes(':')) return text
   const compact = COMPACT.exec(text)
@@ -72,7 +80,8 @@ function spellOut(text: string, isTimeColumn: boolean): string {
   // Three numbers with dots are a date, except in a column of times.
   if (text.match(/\d+/g)?.length === 3 && !isTimeColumn) return text
   return ` ${text}`
-    .replace(DOTTED_CLOCK, (_, h, m, s = '00') => `${h}:${m}:${s}`)
+    .replace(DOTTED_CLOCK, withColons)
+    .replace(EAST_ASIAN_CLOCK, withColons)
     .replace(BARE_HOUR, '$1$2:00')
     .trim()
 }

@@ -16,6 +16,8 @@ export const csv = {
       'Line {{line}} names a weight column but no date column. Head the column of dates “Date” and try again.',
     rivalWeights:
       'Line {{line}} names more than one weight column. Keep one of them in each file, and import the files in turn.',
+    dottedStone:
+      'Line {{line}} has “{{value}}”, which could be decimal stone or stone and pounds. Write the weights like 11 st 13 lb, or put stone and pounds in two columns.',
     openQuote:
       'A quotation mark on line {{line}} is never closed, which hides the lines after it. Remove it and try again.',
     noRows:
@@ -37,6 +39,7 @@ export const csv = {
     shifted:
       'There are more values than columns. Put quotation marks round any value with a comma, like "72,5".',
     otherKind: '“{{value}}” is not a weight.',
+    deleted: 'This weigh-in is marked as deleted.',
     repeated: 'This repeats line {{line}}.',
   },
   withoutFat: {

@@ -19,6 +19,7 @@ test.each([
   ['Weight(st:lb)', '12:7.0', 79.379, null],
   ['Stone;Pounds', '12;7', 79.379, null],
   ['Weight (lb);Weight (st)', '175;12.5', 79.379, null],
+  ['Weight (kg);St;Lb', '80;12;8', 80, null],
   ['weight grams', '80.250', 80.25, null],
   ['Weight (kg)', '80.250', 80.25, null],
   ['Weight (kg)', '8.025E+01', 80.25, null],
@@ -34,6 +35,10 @@ test.each([
   ['Goal weight (kg);Weight trend;Weight (kg)', '70;79;80', 80, null],
   ['Weight (kg);Visceral Fat;Fat-free Body Weight(kg)', '80;9;60', 80, null],
   ['Weight (kg);Fat;Carbs', '80;60;200', 80, null],
+  ['Gewicht (kg);Fett;Kohlenhydrate', '80;60;200', 80, null],
+  ['Gewicht (kg);KFA', '80;25', 80, 25],
+  ['Morning weight (kg)', '80', 80, null],
+  ['Weight & Body Mass (kg);Actual Fat %', '80;25', 80, 25],
   ['Metric;Unit;Amount', 'Weight;lbs;200', 90.718, null],
 ])('%s with %s is %d kg and %p %% fat', async (header, row, kg, fat) => {
   const contents = await read(withColumns(header, row))
@@ -74,6 +79,35 @@ test.each([
   },
 )
 
+test('skips what the other app has marked as deleted', async () => {
+  const { rows, skipped } = await read(
+    lines('Date,kg,Deleted', '2024-03-25,80,false', '2024-03-26,180,TRUE'),
+  )
+  expect(rows.map((row) => row.weightKg)).toEqual([80])
+  expect(skipped).toEqual([
+    { line: 3, reason: expect.stringContaining('marked as deleted') },
+  ])
+})
+
+describe('stone with a dot', () => {
+  const inStone = (...weights) =>
+    lines('Date,Stone', ...weights.map((weight) => `2024-03-25,${weight}`))
+
+  test.each(['11.9', '11.90', '11.09'])(
+    'is refused when 11.13 stands beside %s',
+    async (other) => {
+      await expect(read(inStone('12', '11.13', other))).rejects.toThrow(
+        'Line 3 has “11.13”, which could be decimal stone or stone and pounds',
+      )
+    },
+  )
+
+  test('is decimal when any value cannot be pounds', async () => {
+    const { rows } = await read(inStone('11.13', '11.2', '11.27'))
+    expect(rows[0].weightKg).toBe(70.679)
+  })
+})
+
 describe('the unit', () => {
   test('is asked when nothing gives it, offering those that fit', async () => {
     const file = lines(
@@ -97,6 +131,11 @@ describe('the unit', () => {
       90.718,
     ],
     ['a row below the header', 'Date,Weight\n,[lb]\n2024-03-25,200', 90.718],
+    [
+      'two cells below one header',
+      'Date,Weight,\n,st,lb\n2024-03-25,14,4',
+      90.718,
+    ],
     [
       'a known header',
       'dateTime,weight,bone,comment,hip,muscle,water\n2024-03-25,200',

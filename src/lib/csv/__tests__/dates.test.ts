@@ -35,6 +35,8 @@ test.each([
   ['25 марта 2024 г., 19:05', '19:05'],
   ['2024年3月25日 下午7:05', '19:05'],
   ['2024. 3. 25. 오후 7:05', '19:05'],
+  ['2024年3月25日 19時05分30秒', '19:05:30'],
+  ['2024년 3월 25일 오후 7시 5분', '19:05'],
   ['20240325', '12:00'],
   ['20240325190530', '19:05:30'],
   ['1711393530', '19:05:30Z'],
@@ -64,6 +66,15 @@ test.each([
 ])('joins the date %s and the time %s', async (date, time) => {
   const contents = await read(`Time,Date,kg\n${time},${date},70`)
   expect(timesOf(contents)).toEqual([at('2024-03-25T19:05:30')])
+})
+
+test.each([
+  ['0.30', '00:30'],
+  ['00.25', '00:25'],
+  ['0.25', '06:00'],
+])('%s in a column of times is %s', async (text, time) => {
+  const contents = await read(`Date,Time,kg\n2024-03-25,${text},70`)
+  expect(timesOf(contents)).toEqual([at(`2024-03-25T${time}`)])
 })
 
 // prettier-ignore
@@ -99,6 +110,16 @@ describe('the order of day and month', () => {
   test('is settled by any one row', async () => {
     const contents = await read(withDates('04/02/2024', '13/01/2024'))
     expect(timesOf(contents)[0]).toBe(at('2024-02-04T12:00'))
+  })
+
+  test.each([
+    ['Date (dd/mm/yyyy)', '04/02/2024', '02-04'],
+    ['Datum (TT.MM.JJ)', '04.02.24', '02-04'],
+    ['Date [MM/DD/YY]', '04/02/24', '04-02'],
+    ['Date (dd/mm/yyyy)', '04/13/2024', '04-13'],
+  ])('under %s, %s is 2024-%s', async (header, date, day) => {
+    const contents = await read(`${header},kg\n${date},70`)
+    expect(timesOf(contents)).toEqual([at(`2024-${day}T12:00`)])
   })
 
   test('is not asked when it makes no difference', async () => {

@@ -25,6 +25,11 @@ test.each([
     'Date,Weight (Maya),Weight (Tom)',
     'more than one weight column',
   ],
+  [
+    'a column per time of day',
+    'Date,Morning weight,Evening weight',
+    'more than one weight column',
+  ],
   ['a bare header', 'Date,Weight\n', 'no weigh-ins'],
   ['unreadable rows only', 'Date,kg\n03-25,70', 'Line 2: “03-25”'],
   [
@@ -71,6 +76,34 @@ test('reads each section by its own header, and only those with weights', async 
     [9, 90.718],
   ])
   expect(contents.skipped).toEqual([])
+})
+
+test.each([
+  'Start date,2024-03-26',
+  'Start date,1 Mar',
+  'Day,30',
+  ',,,Start date,Goal date',
+  ',,,Date,Weight',
+])('reads on past the note %s', async (note) => {
+  const contents = await read(
+    lines('Date,kg', '2024-03-25,70', note, '2024-03-26,71'),
+  )
+  expect(weightsByLine(contents)).toEqual([
+    [2, 70],
+    [4, 71],
+  ])
+})
+
+test('takes no weigh-in from a summary above the table', async () => {
+  const contents = await read(
+    lines(
+      'Start date,Current weight (kg)',
+      '2020-01-01,70',
+      'Date,kg',
+      '2024-03-25,70',
+    ),
+  )
+  expect(weightsByLine(contents)).toEqual([[4, 70]])
 })
 
 test('reads rows that a spreadsheet saved as single cells', async () => {
