@@ -1,4 +1,5 @@
 import { type ComponentType, type ReactNode, useState } from 'react'
+import { I18nextProvider } from 'react-i18next'
 import {
   Pressable,
   ScrollView,
@@ -13,6 +14,7 @@ import { useStore } from 'zustand'
 import { Palette } from '@/constants/Palette'
 import { Size } from '@/constants/Tokens'
 import { SchemeContext, useSystemScheme } from '@/hooks/useColors'
+import { i18n } from '@/lib/i18n'
 import { lazyExport } from '@/components/common/lazyExport'
 
 import type { PanelProps } from './types'
@@ -62,7 +64,9 @@ export function withDeveloperPanel(
               keyboardShouldPersistTaps="handled"
             >
               <SchemeContext value={scheme}>
-                <Panel {...props} />
+                <I18nextProvider i18n={i18n}>
+                  <Panel {...props} />
+                </I18nextProvider>
               </SchemeContext>
             </ScrollView>
           )}
