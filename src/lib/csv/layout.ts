@@ -35,6 +35,8 @@ export interface Layout extends Habits {
   columns: Partial<Record<Role | 'pounds', Column>>
   width: number
   timesAreUtc: boolean
+  /** The date column's name, squashed. */
+  dateWord: string
   dateOrder?: DateOrder
   /** Two columns have an equal claim, as "Weight (Maya)" and "Weight (Tom)" do. */
   hasRivalWeights: boolean
@@ -120,6 +122,7 @@ export function layoutOf(cells: readonly string[]): Layout {
     columns,
     width: cells.length,
     timesAreUtc,
+    dateWord,
     dateOrder: DATE_ORDERS.find((order) => STATED_ORDERS[order].test(dateWord)),
     hasRivalWeights,
   }

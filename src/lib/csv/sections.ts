@@ -9,7 +9,8 @@ import {
   readLabel,
 } from './layout'
 
-const isWords = (cell: string): boolean => !isBlank(cell) && !/\d/.test(cell)
+const isFilled = (cell: string): boolean => !isBlank(cell)
+const isWords = (cell: string): boolean => isFilled(cell) && !/\d/.test(cell)
 
 /** A header decides the fate of every row below it, so a note in or beside the table must not pass for one. */
 function nextHeader(cells: readonly string[], layout: Layout): Layout | null {
@@ -19,8 +20,10 @@ function nextHeader(cells: readonly string[], layout: Layout): Layout | null {
     holdsWeighIns(layout) &&
     [{ index: 0 }, date, weight].every((at) => isBlank(cellOf(cells, at)))
   if (!next.columns.date || isBeside) return null
+  // "Date,10k steps" heads a section like this one; "Start date,1 Mar" does not.
+  const isName = next.dateWord === layout.dateWord ? isFilled : isWords
   const isNote =
-    cells.filter(isWords).length < 2 || cells.some((cell) => readAmount(cell))
+    cells.filter(isName).length < 2 || cells.some((cell) => readAmount(cell))
   return holdsWeighIns(next) || !isNote ? next : null
 }
 
@@ -38,7 +41,7 @@ function withUnits(cells: readonly string[], layout: Layout): Layout | null {
 }
 
 function isTitle(cells: readonly string[]): boolean {
-  const filled = cells.filter((cell) => !isBlank(cell))
+  const filled = cells.filter(isFilled)
   return filled.length <= 1 && filled.every(isWords)
 }
 

@@ -94,6 +94,13 @@ test.each([
   ])
 })
 
+test('passes over a section with digits in its header', async () => {
+  const contents = await read(
+    lines('Date,kg', '2024-03-25,70', 'Date,10k steps', '2024-03-25,80'),
+  )
+  expect(weightsByLine(contents)).toEqual([[2, 70]])
+})
+
 test('takes no weigh-in from a summary above the table', async () => {
   const contents = await read(
     lines(
