@@ -4,6 +4,9 @@ const { getDefaultConfig } = require('expo/metro-config')
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot)
 
+  // The address is written into cached output, so a build would otherwise keep an earlier one.
+  config.cacheVersion += process.env.EXPO_PUBLIC_BACKUP_URL ?? ''
+
   // CanvasKit, for the chart in a browser.
   config.resolver.assetExts.push('wasm')
 

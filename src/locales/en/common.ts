@@ -12,8 +12,6 @@ export const common = {
   close: 'Close',
   continue: 'Continue',
   delete: 'Delete',
-  done: 'Done',
-  edit: 'Edit',
   save: 'Save',
   undo: 'Undo',
   retry: 'Retry',
