@@ -31,7 +31,7 @@ export interface Column {
 
 /** What a header row says about the rows below it. */
 export interface Layout extends Habits {
-  /** `pounds` stands beside a weight in stone. */
+  /** `pounds` stands beside a weight that is, or may be, in stone. */
   columns: Partial<Record<Role | 'pounds', Column>>
   width: number
   timesAreUtc: boolean
@@ -102,7 +102,7 @@ export function layoutOf(cells: readonly string[]): Layout {
   // Behind a column in kilograms, stone and pounds are a rounded copy.
   if (stone && pounds && columns.weight?.unit !== 'kg') {
     Object.assign(columns, { weight: stone, pounds })
-  }
+  } else if (columns.weight && !columns.weight.unit) columns.pounds = pounds
   if (columns.weight) columns.kind = undefined
   else if (columns.kind) columns.weight = columns.value
 

@@ -44,6 +44,7 @@ function isShifted(cells: readonly string[], layout: Layout): boolean {
 function weightTextOf(cells: readonly string[], { columns }: Layout): string {
   const weight = cellOf(cells, columns.weight)
   if (!columns.pounds) return weight
+  if ((columns.weight?.unit ?? readAmount(weight)?.unit) !== 'st') return weight
   const pounds = cellOf(cells, columns.pounds)
   if (isBlank(pounds)) return weight
   const value = readAmount(pounds)?.values[0] ?? 0

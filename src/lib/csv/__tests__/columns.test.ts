@@ -137,6 +137,11 @@ describe('the unit', () => {
       90.718,
     ],
     [
+      'stone in a cell beside pounds',
+      'Date,Weight,lbs\n2024-03-25,14 st,4',
+      90.718,
+    ],
+    [
       'a known header',
       'dateTime,weight,bone,comment,hip,muscle,water\n2024-03-25,200',
       200,
