@@ -36,6 +36,10 @@ export function withDeveloperPanel(
     const { well, inkSoft } = Palette[scheme]
     const wide = useWindowDimensions().width >= Size.column + 2 * SIDE_WIDTH
     const code = useStore(props.state, ({ signInCode }) => signInCode)
+    const launched = useStore(
+      props.launch,
+      ({ running, failure }) => !!(running ?? failure),
+    )
     // Null until first opened. After that it stays mounted, and keeps its choices.
     const [open, setOpen] = useState<boolean | null>(null)
 
@@ -47,6 +51,8 @@ export function withDeveloperPanel(
           style={[
             wide ? styles.beside : styles.above,
             { backgroundColor: well },
+            // Drawn ahead of the app, the bar would delay it.
+            !launched && open === null && styles.closed,
           ]}
         >
           <Pressable
