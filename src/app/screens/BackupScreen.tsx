@@ -34,15 +34,23 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
 
   useEffect(() => dismiss, [dismiss])
 
-  // A restore that began on the first onboarding screen takes the place of onboarding.
+  // A merge can bring the first profile, which ends onboarding, or take the last one away.
   useEffect(() => {
-    if (hasData && navigation.getState().routes[0]?.name === 'Onboarding') {
-      navigation.reset({ routes: [{ name: 'Home' }] })
+    const name = hasData ? 'Home' : 'Onboarding'
+    if (navigation.getState().routes[0]?.name !== name) {
+      navigation.reset({ routes: [{ name }] })
     }
   }, [hasData, navigation])
 
   return (
-    <Screen header={<BackHeader title={t('backup.title')} />}>
+    <Screen
+      header={<BackHeader title={t('backup.title')} />}
+      footer={
+        progress !== null && (
+          <ProgressBar label={t('common.working')} fraction={progress} />
+        )
+      }
+    >
       {failure && (
         <Notice tone="alarm" message={failure.message}>
           {!OWN_BUTTON.includes(failure.task) && status !== 'signedOut' && (
@@ -70,9 +78,6 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
             <Text variant="small">{t('backup.fileHint')}</Text>
           </Section>
         </>
-      )}
-      {progress !== null && (
-        <ProgressBar label={t('common.working')} fraction={progress} />
       )}
     </Screen>
   )
