@@ -19,6 +19,7 @@ import { Text } from '@/components/ui/Text'
 import { useToday } from '@/hooks/useClock'
 import { useProfile, useQuantities } from '@/hooks/useHousehold'
 import { useMeasurement } from '@/hooks/useMeasurement'
+import { useReducedMotion } from '@/hooks/useMotion'
 import { presentReport } from '@/lib/metrics/reportPresenter'
 import { METRIC_KEYS } from '@/lib/metrics/table'
 import { nameMoment } from '@/lib/time/format'
@@ -35,6 +36,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
   const edit = useEditMeasurement('report')
   const quantities = useQuantities()
   const today = useToday()
+  const animated = !useReducedMotion()
   const scroller = useRef<ScrollView>(null)
   const sectionTops = useRef(new Map<string, number>())
 
@@ -92,9 +94,10 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
           onShowScore={() =>
             scroller.current?.scrollTo({
               y: sectionTops.current.get('overall'),
+              animated,
             })
           }
-          onShowType={() => scroller.current?.scrollToEnd()}
+          onShowType={() => scroller.current?.scrollToEnd({ animated })}
         />
       )}
       {sections.map(({ group, cards }) => (
