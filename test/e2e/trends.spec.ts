@@ -1,4 +1,5 @@
 import { Palette } from '@/constants/Palette'
+import { nameDay } from '@/lib/time/format'
 
 import { TOM } from '../../dev/browser/Driver'
 import {
@@ -77,23 +78,11 @@ test('History scrolls back past the months that were in memory', async ({
   await app.panel('Replace with 4 people × 1 year')
   await app.tab('Trends')
   await historyRows(app).first().hover()
-  const oldest = new Date(`${daysAgo(365)}T12:00`).toLocaleString('en', {
-    month: 'long',
-    year: 'numeric',
-  })
-
   await expect(async () => {
     await page.mouse.wheel(0, 30_000)
-    await expect(
-      app
-        .role('heading', oldest)
-        .or(
-          app.text(
-            new RegExp(`^\\d+ ${oldest.slice(0, 3)} ${oldest.slice(-4)}`),
-          ),
-        )
-        .first(),
-    ).toBeVisible({ timeout: 300 })
+    await expect(app.text(nameDay(daysAgo(365), daysAgo(0)))).toBeVisible({
+      timeout: 300,
+    })
   }).toPass()
 })
 
