@@ -15,6 +15,7 @@ import { openKeys } from './keys'
 import { logRows } from './logRows'
 import { measurementRows } from './measurementRows'
 import { orFail, StorageError } from './StorageError'
+import { READ_ONCE } from './storedSchema'
 import { openTable, type Table } from './table'
 import type { KeyValueStore, Writes } from './types'
 
@@ -83,7 +84,9 @@ export async function openDatabase(store: KeyValueStore): Promise<Database> {
     if (!notes.has(name)) {
       const value = await orFail('unreadable', async () => {
         const text = await disk.read(name)
-        return text === null ? initial : schema.parse(JSON.parse(text))
+        return text === null
+          ? initial
+          : schema.parse(JSON.parse(text), READ_ONCE)
       })
       if (!notes.has(name)) notes.set(name, value)
     }

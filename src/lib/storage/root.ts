@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 import type { Keys } from './keys'
 import { orFail, StorageError } from './StorageError'
+import { READ_ONCE } from './storedSchema'
 
 const FORMAT = 1
 
@@ -20,9 +21,11 @@ export function readRoot(keys: Keys): Promise<Root | null> {
   return orFail('unreadable', async () => {
     const text = await keys.read(ROOT_KEY)
     if (text === null) return null
-    const stored = z.looseObject({ format: z.int() }).parse(JSON.parse(text))
+    const stored = z
+      .looseObject({ format: z.int() })
+      .parse(JSON.parse(text), READ_ONCE)
     if (stored.format > FORMAT) throw new StorageError('newerFormat')
-    return rootSchema.parse(stored)
+    return rootSchema.parse(stored, READ_ONCE)
   })
 }
 

@@ -2,6 +2,9 @@ import { z, type ZodType } from 'zod'
 
 const DAY_MINUTES = 24 * 60
 
+/** For a value read once a launch, compiling its parser costs more than it saves. */
+export const READ_ONCE = { jitless: true }
+
 /**
  * A record's rules as storage applies them: with a UTC offset that gives it a real local day,
  * and compiled, which is several times faster. That waits for first use, to spare start-up.
