@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button'
 import { Dial } from '@/components/ui/Dial'
 import { Column } from '@/components/ui/Layout'
 import { Text } from '@/components/ui/Text'
+import { useIsShortScreen } from '@/hooks/useIsShortScreen'
 import { useStack } from '@/hooks/useStack'
 
 import { StepHeader } from './StepHeader'
@@ -21,20 +22,20 @@ const PROMISES = {
 export function WelcomeStep({ onDone }: { onDone: () => void }): ReactNode {
   const { t } = useTranslation()
   const stack = useStack()
+  // Nobody should agree to a warning that is still below the fold.
+  const short = useIsShortScreen()
+  const buttons = (
+    <>
+      <Button label={t('onboarding.understand')} onPress={onDone} />
+      <Button
+        label={t('onboarding.restore')}
+        look="plain"
+        onPress={() => stack.navigate('Backup')}
+      />
+    </>
+  )
   return (
-    <Screen
-      header={<StepHeader step={1} />}
-      footer={
-        <>
-          <Button label={t('onboarding.understand')} onPress={onDone} />
-          <Button
-            label={t('onboarding.restore')}
-            look="plain"
-            onPress={() => stack.navigate('Backup')}
-          />
-        </>
-      }
-    >
+    <Screen header={<StepHeader step={1} />} footer={!short && buttons}>
       <Column gap="gutter">
         <Dial size={190} fraction={0.62} color="brand">
           <Text variant="number" color="brand" allowFontScaling={false}>
@@ -50,6 +51,7 @@ export function WelcomeStep({ onDone }: { onDone: () => void }): ReactNode {
         />
         <Disclaimer />
       </Column>
+      {short && buttons}
     </Screen>
   )
 }
