@@ -7,7 +7,9 @@ import {
   whyNoPlan,
 } from '@/lib/goalPlan/plan'
 import { type GoalProgress, goalProgress } from '@/lib/goalPlan/progress'
+import { withTrueStart } from '@/lib/goalPlan/start'
 import { bodyOn } from '@/lib/measurements/compose'
+import { dayOf, daysBetween } from '@/lib/time/days'
 import { TREND_RUN_UP_DAYS, trendWeights } from '@/lib/trends/trendWeight'
 import type { Goal, Profile } from '@/lib/validators'
 import { goalsOf, goalStore } from '@/stores/GoalStore'
@@ -39,19 +41,22 @@ export function useGoal(profile: Profile): GoalStanding {
     () => goalsOf(everyones, profile.id),
     [everyones, profile.id],
   )
+  const today = useToday()
+  const [newest] = goals
   const records = useCountedHistory(
     profile.id,
-    goals.length && TREND_RUN_UP_DAYS,
+    newest
+      ? daysBetween(dayOf(newest.createdAt), today) + TREND_RUN_UP_DAYS
+      : 0,
   )
   const allowed = useMayUse('goalPlan')
-  const today = useToday()
 
   return useMemo(() => {
     const body = bodyOn(profile, today)
     const paused = whyNoPlan(body)
     const weightKg = records.at(-1)?.weightKg
     const start = weightKg === undefined ? null : { body, weightKg, today }
-    const [goal] = goals
+    const goal = newest && withTrueStart(newest, records)
     if (!goal || !start || paused || !allowed)
       return { goals, paused, start, active: null }
 
@@ -59,5 +64,5 @@ export function useGoal(profile: Profile): GoalStanding {
     const progress = goalProgress(goal, { ...start, trendKg })
     const plan = progress.leftKg > 0 ? planGoal(goal, start) : null
     return { goals, paused, start, active: { goal, progress, plan } }
-  }, [profile, goals, records, allowed, today])
+  }, [profile, goals, newest, records, allowed, today])
 }

@@ -7,7 +7,7 @@ import { defineStore, followDatabase } from './defineStore'
 interface GoalState {
   goals: Goal[]
   add: (input: GoalInput) => Promise<void>
-  update: (id: string, change: Partial<GoalInput>) => Promise<void>
+  update: (id: string, change: Partial<Goal>) => Promise<void>
   remove: (goal: Goal) => Promise<void>
 }
 

@@ -13,6 +13,7 @@ import { useGoal } from '@/hooks/useGoal'
 import { useQuantities } from '@/hooks/useHousehold'
 import type { Aim } from '@/lib/goalPlan/plan'
 import { presentGoalRow } from '@/lib/goalPlan/presenter'
+import { revisedGoal } from '@/lib/goalPlan/start'
 import type { Goal, Profile } from '@/lib/validators'
 import { goalStore } from '@/stores/GoalStore'
 import { sheetStore } from '@/stores/SheetStore'
@@ -66,7 +67,12 @@ export function GoalTool({ owner }: { owner: Profile }): ReactNode {
 
   const openForm = (goal?: Goal): void => {
     const save = (aim: Aim): Promise<void> =>
-      goal ? store.update(goal.id, aim) : add(aim)
+      goal
+        ? store.update(
+            goal.id,
+            goal === active.goal ? revisedGoal(goal, aim, start) : aim,
+          )
+        : add(aim)
     const content = (
       <>
         <GoalForm
@@ -91,7 +97,7 @@ export function GoalTool({ owner }: { owner: Profile }): ReactNode {
       <GoalStanding {...active} nowKg={start.weightKg} />
       <Section title={t('goal.list')}>
         <RowGroup>
-          {goals.map((goal) => (
+          {[active.goal, ...goals.slice(1)].map((goal) => (
             <RecordRow
               key={goal.id}
               {...presentGoalRow(goal, quantities)}

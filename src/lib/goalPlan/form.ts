@@ -34,7 +34,6 @@ export function goalForm(
     original: original?.targetWeightKg,
   }
   const healthy = { ...LIMITS.weightKg, min: lowestTargetKg(body) }
-  const startKg = original?.startWeightKg ?? weightKg
   return {
     initial: {
       targetWeightKg: amountText(target),
@@ -46,7 +45,9 @@ export function goalForm(
         z
           .number()
           .refine(
-            (kg) => Math.abs(kg - startKg) >= SMALLEST_CHANGE_KG,
+            (kg) =>
+              kg === target.original ||
+              Math.abs(kg - weightKg) >= SMALLEST_CHANGE_KG,
             t('goal.sameWeight'),
           )
           .refine(
