@@ -12,6 +12,12 @@ import { useToday } from './useClock'
 
 const NONE: Series<Measurement> = { records: [], complete: true }
 
+function isEnough(records: readonly Measurement[], since: number): boolean {
+  // Whether a demo reading counts may rest on a real one from long ago.
+  const unsure = countedRecords(records).some(({ source }) => source === 'demo')
+  return (records[0]?.takenAt ?? Infinity) < since && !unsure
+}
+
 /** As much of a profile's history as is in memory. */
 export function useHistory(profileId: string): Series<Measurement> {
   return useSelect(
@@ -32,12 +38,11 @@ export function useCountedHistory(
   const since = Date.parse(useToday()) - days * DAY_MS
   const enough = useSelect(measurementStore, ({ histories }) => {
     const { records, complete } = histories[profileId] ?? NONE
-    return days === 0 || complete || (records[0]?.takenAt ?? Infinity) < since
+    return complete || isEnough(records, since)
   })
 
   useEffect(() => {
-    if (!enough)
-      void load(profileId, ([oldest]) => !!oldest && oldest.takenAt < since)
+    if (!enough) void load(profileId, (records) => isEnough(records, since))
   }, [load, profileId, since, enough])
 
   return useSelect(

@@ -25,14 +25,14 @@ export function valueAxis([low, high]: Range, quantity: Quantity): Axis {
   const { factor, decimals, larger } = quantity
   const needed = Math.max(
     (high - low) / factor / MOST_STEPS,
-    5 / 10 ** (decimals + 1),
+    1 / 10 ** decimals,
   )
   const step =
     (larger ? STONE_STEPS : STEPS).find((size) => size >= needed) ?? needed
   const size = step * factor
-  // The nudge gives a flat line a step of room on each side.
-  const first = Math.floor(low / size - 0.01)
-  const last = Math.ceil(high / size + 0.01)
+  // The nudge keeps a dot off the edges, and gives a flat line room.
+  const first = Math.floor(low / size - 0.15)
+  const last = Math.ceil(high / size + 0.15)
   const labelled = { ...quantity, decimals: step < 1 ? 1 : 0 }
   return {
     domain: [first * size, last * size],

@@ -27,8 +27,9 @@ export function presentHistoryRow(
 ): RecordRowView {
   const { takenAt, utcOffsetMin, source } = measurement
   const value = valueOf(measurement, metric)
-  const before =
-    previous && metric !== 'bodyType' ? valueOf(previous, metric) : null
+  const comparable =
+    metric !== 'bodyType' && (source === 'demo' || previous?.source !== 'demo')
+  const before = previous && comparable ? valueOf(previous, metric) : null
   const row = {
     icon: SOURCE_ICONS[source],
     title: nameDay(dayOf(takenAt, utcOffsetMin), today),
