@@ -63,6 +63,10 @@ function readAmount(text: AmountText, rule: AmountRule): number | string {
     return t('forms.notANumber', { text: text[unclear]?.trim() })
 
   const [smalls = [], larges = [0]] = boxes.reverse()
+  // "5.10" feet usually means 5 ft 10 in, not 5.1 ft.
+  if (!larges.every(Number.isInteger)) {
+    return t('forms.wholeFirst', { first: units[0], second: units[1] })
+  }
   const size = quantity.larger?.size ?? 0
   const fitsBeside = (small: number): boolean => small >= 0 && small < size
   if (larges[0] !== 0 && !smalls.some(fitsBeside)) {

@@ -90,6 +90,8 @@ export const forms = {
     'This could mean {{value}} or {{other}}. Type it without a thousands mark.',
   wholeNumber: 'Enter a whole number',
   outOfRange: 'Enter between {{min}} and {{max}}',
+  wholeFirst:
+    'Put whole {{first}} in the first box, and {{second}} in the second',
   remainder: 'The second box takes less than {{size}} {{unit}}',
   nameRequired: 'Enter a name',
   nameTooLong: 'Use at most {{max}} characters',

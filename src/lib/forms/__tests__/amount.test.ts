@@ -35,6 +35,7 @@ test.each([
   ['kg', ['400'], 'Enter between 5.0 kg and 250.0 kg'],
   ['kg', ['-70'], 'Enter between 5.0 kg and 250.0 kg'],
   ['st', ['40', ''], 'Enter between 0 st 11.1 lb and 39 st 5.1 lb'],
+  ['st', ['10.12', ''], 'Put whole st in the first box, and lb in the second'],
   ['st', ['11', '14'], 'The second box takes less than 14 lb'],
 ])('in %s, %j reads as %s', (unit, boxes, expected) => {
   expect(read(weightIn(unit), ...boxes)).toBe(expected)
