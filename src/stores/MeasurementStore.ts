@@ -12,6 +12,7 @@ import {
 import type { Transaction } from '@/lib/storage/database'
 import type { Table } from '@/lib/storage/table'
 import type { Series } from '@/lib/storage/types'
+import { dayOf } from '@/lib/time/days'
 import type { Measurement, Reading } from '@/lib/validators'
 import { createPacer } from '@/utils/pacer'
 
@@ -110,13 +111,13 @@ export const measurementStore = defineStore<MeasurementState>((app, set) => {
       }),
 
     move: (measurement, profileId) =>
-      revise(measurement, (stored, transaction) =>
-        composeMeasurement(
-          stored.id,
-          profileIn(transaction, profileId),
-          stored,
-        ),
-      ),
+      revise(measurement, (stored, transaction) => {
+        const owner = profileIn(transaction, profileId)
+        if (dayOf(stored.takenAt, stored.utcOffsetMin) < owner.birthDate) {
+          throw new ShownError(t('forms.beforeBirth'))
+        }
+        return composeMeasurement(stored.id, owner, stored)
+      }),
 
     undoRemove: (measurement) =>
       write(async (transaction) => {

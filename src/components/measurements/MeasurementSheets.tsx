@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, use } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { DraftContext, useAskToDiscard } from '@/components/forms/draft'
 import { OtherProfiles } from '@/components/profiles/OtherProfiles'
 import { Button } from '@/components/ui/Button'
 import { Row } from '@/components/ui/Layout'
@@ -47,14 +48,24 @@ export function EditSheet({ measurement, from }: EditSheetProps): ReactNode {
   const owner = useProfile(measurement.profileId)
   const stack = useStack()
   const moving = useTask()
+  const draft = use(DraftContext)
+  const askToDiscard = useAskToDiscard()
   if (!owner) return null
+
+  const mayLeave = async (): Promise<boolean> => !draft?.size || askToDiscard()
 
   function showReport(profileId: string): void {
     choose(profileId)
     stack.navigate('Report', { profileId, measurementId: measurement.id })
   }
 
+  async function openReport(): Promise<void> {
+    if (await mayLeave())
+      await close().then(() => showReport(measurement.profileId))
+  }
+
   async function moveTo(profile: Profile): Promise<void> {
+    if (!(await mayLeave())) return
     await move(measurement, profile)
     if (from === 'report') showReport(profile.id)
     await close()
@@ -80,7 +91,7 @@ export function EditSheet({ measurement, from }: EditSheetProps): ReactNode {
             label={t('measurements.openReport')}
             icon="document-text-outline"
             look="plain"
-            onPress={() => close().then(() => showReport(owner.id))}
+            onPress={openReport}
           />
         )}
         <Button

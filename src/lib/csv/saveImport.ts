@@ -5,7 +5,6 @@ import {
   manualReading,
 } from '@/lib/measurements/compose'
 import type { Database } from '@/lib/storage/database'
-import { DAY_MS } from '@/lib/time/days'
 import type { Measurement, Profile } from '@/lib/validators'
 import { type OnProgress, stretch } from '@/utils/pacer'
 
@@ -14,17 +13,16 @@ import { forEachPaced } from './paced'
 import type { ImportPlan } from './planImport'
 import type { FileRow } from './types'
 
-const PREGNANCY_MS = 40 * 7 * DAY_MS
 /** How far the progress bar is when the records are ready and writing starts. */
 const STAGED = 0.7
 
 function measurementOf(id: string, owner: Profile, row: FileRow): Measurement {
   const reading = manualReading(row)
   const body = bodyAt(owner, reading)
-  // Today's pregnancy must not hide the body fat, or the verdicts, of earlier years.
-  const mayBePregnant =
-    row.reportedFatPct === null && row.takenAt > Date.now() - PREGNANCY_MS
-  if (body.mode === 'pregnancy' && !mayBePregnant) body.mode = 'normal'
+  // Pregnancy mode would hide a body fat that the file gives.
+  if (body.mode === 'pregnancy' && row.reportedFatPct !== null) {
+    body.mode = 'normal'
+  }
   return composeMeasurement(id, owner, reading, body)
 }
 

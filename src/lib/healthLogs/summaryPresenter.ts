@@ -96,8 +96,11 @@ function latestReading(
 ): LogSummary {
   const { latest, body, quantities, today } = context
   const [main, pulse] = figuresOf(latest, quantities)
+  const { status, prompt } = judgeLog(latest, body)
+  const isRecent = dayOf(latest.at, latest.utcOffsetMin) >= addDays(today, -1)
   return {
-    ...judgeLog(latest, body),
+    status,
+    prompt: isRecent ? prompt : undefined,
     title: nameMoment(latest.at, latest.utcOffsetMin, today),
     parts: main?.parts ?? [],
     note: pulse && `${pulse.label} ${joinParts(pulse.parts)}`,

@@ -1,9 +1,15 @@
 import { computeMetrics } from '@/lib/bodyComposition/computeMetrics'
-import { ageOn, type Day, dayOf } from '@/lib/time/days'
+import { ageOn, type Day, DAY_MS, dayOf } from '@/lib/time/days'
 import type { Body, Measurement, Profile, Reading } from '@/lib/validators'
 
+const PREGNANCY_MS = 40 * 7 * DAY_MS
+
 export function bodyOn(profile: Profile, day: Day): Body {
-  const { sex, heightCm, mode, birthDate } = profile
+  const { sex, heightCm, birthDate } = profile
+  // Today's pregnancy says nothing about earlier years.
+  const predates =
+    profile.mode === 'pregnancy' && Date.parse(day) < Date.now() - PREGNANCY_MS
+  const mode = predates ? 'normal' : profile.mode
   return { sex, heightCm, mode, age: Math.max(0, ageOn(birthDate, day)) }
 }
 

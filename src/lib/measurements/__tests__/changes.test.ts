@@ -29,3 +29,21 @@ test.each(['lb', 'st'])(
     expect(saved).toEqual({ ...stored, updatedAt: saved.updatedAt })
   },
 )
+
+test('an old weigh-in moves without today’s pregnancy, and never to before a birth', async () => {
+  const app = await launch()
+  const { move } = measurementStore(app).getState()
+  const old = await addMeasurement(app, await addProfile(app), {
+    takenAt: Date.UTC(2012, 0, 5),
+  })
+
+  const child = await addProfile(app, { birthDate: '2015-01-01' })
+  await expect(move(old, child.id)).rejects.toThrow(
+    /before the profile’s birth date/,
+  )
+  const expecting = await addProfile(app, { mode: 'pregnancy' })
+  expect(await move(old, expecting.id)).toMatchObject({
+    mode: 'normal',
+    basis: 'impedance',
+  })
+})
