@@ -58,7 +58,7 @@ export function LogTool({
         <LogForm
           owner={owner}
           entry={log}
-          submitLabel={t('common.save')}
+
           onSave={(input) => store.edit(log, input).then(() => close())}
         />
         <Button
