@@ -5,6 +5,7 @@ import { useConfirm } from '@/components/common/Confirm'
 import { BackHeader } from '@/components/common/Screen'
 import { ProfileForm } from '@/components/profiles/ProfileForm'
 import { Button } from '@/components/ui/Button'
+import { useGate, useMayUse } from '@/hooks/useAccess'
 import { useActions } from '@/hooks/useApp'
 import { useProfile } from '@/hooks/useHousehold'
 import { listCounts } from '@/lib/profiles/counts'
@@ -19,6 +20,8 @@ export function ProfileEditorScreen({
 }: ScreenProps<'ProfileEditor'>): ReactNode {
   const { t } = useTranslation()
   const { add, choose, update, remove, countRecords } = useActions(profileStore)
+  const mayAdd = useMayUse('addProfile')
+  const offerPro = useGate('addProfile')
   const confirm = useConfirm()
   const stored = useProfile(route.params?.profileId)
   // Held, so that the screen does not turn into "Add profile" while it leaves after a delete.
@@ -30,6 +33,8 @@ export function ProfileEditorScreen({
   }, [deleted, navigation])
 
   async function create(input: ProfileInput): Promise<void> {
+    // Pro may have lapsed since the form was opened.
+    if (!mayAdd) return offerPro()
     choose((await add(input)).id)
     navigation.goBack()
   }

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native'
 import { createContext, type ReactNode, use } from 'react'
 import {
   KeyboardAvoidingView,
+  Platform,
   type ScrollViewProps,
   StyleSheet,
 } from 'react-native'
@@ -11,6 +13,9 @@ import {
 
 import { Column } from '@/components/ui/Layout'
 import { Size, Space } from '@/constants/Tokens'
+
+// A browser keeps the other tabs in the page, where the Tab key would still reach them.
+const BEHIND = Platform.select<object>({ web: { visibility: 'hidden' } })
 
 /** True for the screens that the dock floats over. */
 export const UnderDockContext = createContext(false)
@@ -52,7 +57,7 @@ export function Frame({ header, children }: Props): ReactNode {
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={useSafeAreaFrame().y}
-      style={styles.frame}
+      style={[styles.frame, !useIsFocused() && BEHIND]}
     >
       <Column style={[styles.header, { paddingTop: top + Space.gap }]}>
         {header}
