@@ -134,6 +134,62 @@ test('what was typed survives a look at another tool, and goes once it is saved'
   await expect(app.field('Name')).toHaveValue('')
 })
 
+test('a form left open overnight saves under the new day, and a chosen day is kept', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install()
+  await openTool(app, 'Water')
+  await app.field('Amount (ml)').fill('400')
+  await page.clock.fastForward('24:00:00')
+  await expect(app.field('Date')).toHaveValue(daysAgo(-1))
+  await app.tap('Add entry')
+  await expect(
+    app.role('img', /^The last seven days: .* 0, \w+ 400$/),
+  ).toBeVisible()
+
+  await app.field('Date').fill(daysAgo(0))
+  await page.clock.fastForward('05:00')
+  await app.tap('Add 250 ml')
+  await expect(
+    app.role('img', /^The last seven days: .* 250, \w+ 400$/),
+  ).toBeVisible()
+})
+
+test('a goal keeps its direction when its first weigh-in is corrected, or its target is edited', async ({
+  app,
+}) => {
+  await openTool(app, 'Goal')
+  await app.field('Target weight (kg)').fill('93')
+  await app.tap('Save goal')
+  await app.tab('Trends')
+  await app.tap(/^Today/)
+  await app.field('Weight (kg)').fill('99')
+  await app.tap('Save')
+  await app.tab('Tools')
+  await expect(app.text('6.0 kg to go.')).toBeVisible()
+
+  await app.enterWeight('104')
+  await app.tab('Tools')
+  await app.tap(/^93.0 kg by .* From 99.0 kg/)
+  await app.field('Target weight (kg)').fill('101')
+  await app.tap('Save goal')
+  await expect(app.text('3.0 kg to go.')).toBeVisible()
+})
+
+test('pregnancy does not turn an old blood pressure into an emergency', async ({
+  app,
+}) => {
+  await openTool(app, 'Blood pressure', { ...MAYA, mode: 'Pregnancy' })
+  const reading = { 'Systolic (mmHg)': '162', 'Diastolic (mmHg)': '95' }
+  await addEntry(app, { ...reading, Date: daysAgo(700) })
+  await expect(app.role('button', /High, stage 2$/)).toBeVisible()
+  await expect(app.text(/maternity/)).toHaveCount(0)
+
+  await addEntry(app, reading)
+  await expect(app.text(/maternity/)).toBeVisible()
+})
+
 test('the goal plan is paused in pregnancy', async ({ app }) => {
   await openTool(app, 'Goal', { ...MAYA, mode: 'Pregnancy' })
   await expect(app.text('The goal plan is paused')).toBeVisible()

@@ -125,7 +125,9 @@ test('a weigh-in moves to another profile from its Report, and is recomputed', a
   await expect(card(app, 'BMI')).toContainText('28.0')
 
   await app.tap('Edit, move or delete')
+  await app.field('Weight (kg)').fill('18')
   await app.tapInSheet('Tom')
+  await app.tapInSheet('Discard')
   await expect(app.role('heading', 'Tom')).toBeVisible()
   await expect(card(app, 'BMI')).toContainText('25.0')
 

@@ -113,7 +113,7 @@ describe('signing in', () => {
       ['a@example.com'],
       undefined,
     ].map((email) => ({ email })),
-  )('refuses the address $email', async (body) => {
+  )('refuses the address in %j', async (body) => {
     expect(await post(server, '/auth/code', body)).toMatchObject({
       status: 400,
       body: { message: MESSAGES.badEmail },
