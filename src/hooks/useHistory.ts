@@ -1,6 +1,7 @@
 import { useEffect } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 
+import { isDemo } from '@/lib/measurements/demo'
 import type { Series } from '@/lib/storage/types'
 import { DAY_MS } from '@/lib/time/days'
 import { countedRecords } from '@/lib/trends/trendWeight'
@@ -13,9 +14,9 @@ import { useToday } from './useClock'
 const NONE: Series<Measurement> = { records: [], complete: true }
 
 function isEnough(records: readonly Measurement[], since: number): boolean {
+  if ((records[0]?.takenAt ?? Infinity) >= since) return false
   // Whether a demo reading counts may rest on a real one from long ago.
-  const unsure = countedRecords(records).some(({ source }) => source === 'demo')
-  return (records[0]?.takenAt ?? Infinity) < since && !unsure
+  return !countedRecords(records).some(isDemo)
 }
 
 /** As much of a profile's history as is in memory. */

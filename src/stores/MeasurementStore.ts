@@ -9,6 +9,7 @@ import {
   composeMeasurement,
   type ManualEntry,
 } from '@/lib/measurements/compose'
+import { isDemo } from '@/lib/measurements/demo'
 import type { Transaction } from '@/lib/storage/database'
 import type { Table } from '@/lib/storage/table'
 import type { Series } from '@/lib/storage/types'
@@ -36,8 +37,6 @@ interface MeasurementState {
   findDemoReadings: () => Promise<Measurement[]>
   removeAll: (measurements: readonly Measurement[]) => Promise<void>
 }
-
-const isDemo = ({ source }: Measurement): boolean => source === 'demo'
 
 function hasRecent(records: readonly Measurement[]): boolean {
   let found = 0

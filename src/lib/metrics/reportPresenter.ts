@@ -1,6 +1,7 @@
 import { isAdult, isAthlete } from '@/lib/bodyComposition/basics'
 import { chooseBasis } from '@/lib/bodyComposition/basis'
 import { t } from '@/lib/i18n'
+import { mayCompare } from '@/lib/measurements/demo'
 import type { BodyType, Measurement } from '@/lib/validators'
 
 import {
@@ -57,9 +58,8 @@ export function presentReport(context: ReportContext): ReportView {
       ? idealWeightKg !== null
       : measurement.basis !== 'weightOnly' || needsOnlyWeight(key),
   )
-  // A real weigh-in is never compared with a demo one.
-  const earlier = context.earlier.filter(
-    ({ source }) => source !== 'demo' || measurement.source === 'demo',
+  const earlier = context.earlier.filter((each) =>
+    mayCompare(measurement, each),
   )
   return {
     notices: noticesFor(measurement),

@@ -1,5 +1,6 @@
 import type { MetricKey } from '@/lib/bodyComposition/healthyRanges'
 import { t } from '@/lib/i18n'
+import { mayCompare } from '@/lib/measurements/demo'
 import { isEstimated, METRICS, valueOf, valueParts } from '@/lib/metrics/table'
 import { type Day, dayOf, timeOf } from '@/lib/time/days'
 import { nameDay } from '@/lib/time/format'
@@ -28,8 +29,8 @@ export function presentHistoryRow(
   const { takenAt, utcOffsetMin, source } = measurement
   const value = valueOf(measurement, metric)
   const comparable =
-    metric !== 'bodyType' && (source === 'demo' || previous?.source !== 'demo')
-  const before = previous && comparable ? valueOf(previous, metric) : null
+    previous && metric !== 'bodyType' && mayCompare(measurement, previous)
+  const before = comparable ? valueOf(previous, metric) : null
   const row = {
     icon: SOURCE_ICONS[source],
     title: nameDay(dayOf(takenAt, utcOffsetMin), today),

@@ -1,3 +1,4 @@
+import { isDemo } from '@/lib/measurements/demo'
 import { DAY_MS, dayNumberOf } from '@/lib/time/days'
 import type { Measurement } from '@/lib/validators'
 
@@ -12,7 +13,7 @@ export function countedRecords(
   records: readonly Measurement[],
 ): readonly Measurement[] {
   return records.some(({ source }) => source === 'scale')
-    ? records.filter(({ source }) => source !== 'demo')
+    ? records.filter((record) => !isDemo(record))
     : records
 }
 

@@ -1,3 +1,4 @@
+import { mayCompare } from '@/lib/measurements/demo'
 import { gramsApart } from '@/lib/scale/readings'
 import type { Database } from '@/lib/storage/database'
 import type { Measurement } from '@/lib/validators'
@@ -17,8 +18,7 @@ function recentOf(
   for (let at = records.length; at-- > 0 && recent.length < RECENT_COUNT;) {
     const record = records[at]
     if (!record || record.id === id) continue
-    if (record.source !== 'demo' || reading.source === 'demo')
-      recent.push(record)
+    if (mayCompare(reading, record)) recent.push(record)
   }
   return recent
 }
