@@ -47,10 +47,10 @@ export function SheetModal(): ReactNode {
 
   async function cancel(): Promise<void> {
     // Android's Back still arrives while the sheet slides away.
-    if (!visible) return
-    if (top?.draft.size && !(await askToDiscard())) return
-    top?.onCancel?.()
-    if (top?.kind !== 'prompt') await close()
+    if (!visible || !top) return
+    if (!(await askToDiscard(top.draft))) return
+    top.onCancel?.()
+    if (top.kind !== 'prompt') await close()
   }
 
   return (

@@ -7,11 +7,12 @@ import type { FormDraft } from '@/lib/forms/types'
 /** Provided by whatever can take a form off the screen, so that it can ask first or bring the text back. */
 export const DraftContext = createContext<FormDraft | undefined>(undefined)
 
-/** Resolves true when the user agrees to lose what they typed. */
-export function useAskToDiscard(): () => Promise<boolean> {
+/** Resolves true when the user agrees to lose what they typed, and at once for an empty draft. */
+export function useAskToDiscard(): (draft?: FormDraft) => Promise<boolean> {
   const { t } = useTranslation()
   const confirm = useConfirm()
-  return async () =>
+  return async (draft) =>
+    draft?.size === 0 ||
     (await confirm({
       title: t('forms.discardTitle'),
       message: t('forms.discardMessage'),

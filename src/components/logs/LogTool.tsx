@@ -58,7 +58,6 @@ export function LogTool({
         <LogForm
           owner={owner}
           entry={log}
-
           onSave={(input) => store.edit(log, input).then(() => close())}
         />
         <Button

@@ -52,20 +52,18 @@ export function EditSheet({ measurement, from }: EditSheetProps): ReactNode {
   const askToDiscard = useAskToDiscard()
   if (!owner) return null
 
-  const mayLeave = async (): Promise<boolean> => !draft?.size || askToDiscard()
-
   function showReport(profileId: string): void {
     choose(profileId)
     stack.navigate('Report', { profileId, measurementId: measurement.id })
   }
 
   async function openReport(): Promise<void> {
-    if (await mayLeave())
+    if (await askToDiscard(draft))
       await close().then(() => showReport(measurement.profileId))
   }
 
   async function moveTo(profile: Profile): Promise<void> {
-    if (!(await mayLeave())) return
+    if (!(await askToDiscard(draft))) return
     await move(measurement, profile)
     if (from === 'report') showReport(profile.id)
     await close()
