@@ -63,6 +63,11 @@ export function useGoal(profile: Profile): GoalStanding {
     const trendKg = trendWeights(records).at(-1) ?? start.weightKg
     const progress = goalProgress(goal, { ...start, trendKg })
     const plan = progress.leftKg > 0 ? planGoal(goal, start) : null
-    return { goals, paused, start, active: { goal, progress, plan } }
+    return {
+      goals: [goal, ...goals.slice(1)],
+      paused,
+      start,
+      active: { goal, progress, plan },
+    }
   }, [profile, goals, newest, records, allowed, today])
 }

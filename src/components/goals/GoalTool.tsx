@@ -66,13 +66,11 @@ export function GoalTool({ owner }: { owner: Profile }): ReactNode {
   }
 
   const openForm = (goal?: Goal): void => {
-    const save = (aim: Aim): Promise<void> =>
-      goal
-        ? store.update(
-            goal.id,
-            goal === active.goal ? revisedGoal(goal, aim, start) : aim,
-          )
-        : add(aim)
+    const save = (aim: Aim): Promise<void> => {
+      if (!goal) return add(aim)
+      const change = goal === active.goal ? revisedGoal(goal, aim, start) : aim
+      return store.update(goal.id, change)
+    }
     const content = (
       <>
         <GoalForm
@@ -97,7 +95,7 @@ export function GoalTool({ owner }: { owner: Profile }): ReactNode {
       <GoalStanding {...active} nowKg={start.weightKg} />
       <Section title={t('goal.list')}>
         <RowGroup>
-          {[active.goal, ...goals.slice(1)].map((goal) => (
+          {goals.map((goal) => (
             <RecordRow
               key={goal.id}
               {...presentGoalRow(goal, quantities)}
